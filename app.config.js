@@ -1,0 +1,7 @@
+module.exports = {
+	name: 'Dozelo',
+	slug: 'dozelo',
+	scheme: 'dozelo',
+	platforms: ['android', 'ios'],
+	experiments: { reactCompiler: true },
+};

@@ -1,0 +1,38 @@
+process.env.TZ = 'America/Sao_Paulo';
+process.env.METADATA_SERVER_DETECTION = 'none';
+// Keeps Node's fetch, which the Firebase SDK needs to reach the emulators.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/functions/dist/'];
+
+/** Screen tests (`.test.jsx`) and device adapter tests run once per phone platform. */
+function createPlatformProject(platform) {
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ['**/*.test.jsx', '<rootDir>/device/**/*.test.js'],
+		resolver: '<rootDir>/test/setup/resolver.js',
+		setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
+		transformIgnorePatterns: [
+			'/node_modules/(?!(react-native|@react-native|expo|@expo|@rn-primitives|@sentry/react-native|@shopify/flash-list|standard-navigation))',
+			'/node_modules/react-native-reanimated/plugin/',
+			'/node_modules/@react-native/babel-preset/',
+		],
+		modulePathIgnorePatterns,
+	};
+}
+
+module.exports = {
+	testTimeout: 120_000,
+	projects: [
+		{
+			displayName: 'node',
+			testMatch: ['**/*.test.js'],
+			testPathIgnorePatterns: ['/node_modules/', '<rootDir>/device/'],
+			moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+			modulePathIgnorePatterns,
+		},
+		createPlatformProject('android'),
+		createPlatformProject('ios'),
+	],
+};
