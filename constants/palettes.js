@@ -1,0 +1,46 @@
+/**
+ * Every color of the app. Each key is also a Tailwind color (`bg-card`, `text-tint`).
+ * A tone such as `danger` is readable on `background`, on `card` and on its own `Soft` color.
+ */
+export const PALETTES = {
+	light: {
+		background: '#F2F2F7',
+		card: '#FFFFFF',
+		foreground: '#14161A',
+		muted: '#50545C',
+		mutedSoft: '#E6E7ED',
+		separator: '#D9DAE1',
+		outline: '#7C818B',
+		tint: '#0B5CD5',
+		tintSoft: '#E3EDFD',
+		onTint: '#FFFFFF',
+		success: '#14692F',
+		successSoft: '#DFF3E4',
+		caution: '#735400',
+		cautionSoft: '#FDF1C7',
+		warning: '#9A3F00',
+		warningSoft: '#FFE6D1',
+		danger: '#B4191F',
+		dangerSoft: '#FDE3E3',
+	},
+	dark: {
+		background: '#111114',
+		card: '#212125',
+		foreground: '#F5F5F7',
+		muted: '#B0B3BC',
+		mutedSoft: '#333339',
+		separator: '#3A3A41',
+		outline: '#858993',
+		tint: '#74B0FF',
+		tintSoft: '#17304F',
+		onTint: '#0A1526',
+		success: '#6FD98F',
+		successSoft: '#173723',
+		caution: '#F0CE5E',
+		cautionSoft: '#3B3213',
+		warning: '#FFAE70',
+		warningSoft: '#452813',
+		danger: '#FF9490',
+		dangerSoft: '#4B1E1F',
+	},
+};
