@@ -1,0 +1,84 @@
+import { constructFrom } from 'date-fns/constructFrom';
+
+import { getDoseStatus } from '@/lib/adherence';
+import { buildCsv, toTextCell } from '@/lib/csv';
+import { formatDate, formatDateString, formatDecimal, formatTime } from '@/lib/format';
+import { t } from '@/locales';
+
+const buildAmountColumns = () => ({
+	strength: ({ strength }) => toTextCell(strength),
+	doseAmount: ({ doseAmount }) => formatDecimal(doseAmount),
+	doseUnit: ({ doseUnit }) => doseUnit,
+});
+
+const buildDateTimeColumns = (fieldName, now) => ({
+	date: (record) => formatDate(constructFrom(now, record[fieldName])),
+	time: (record) => formatTime(constructFrom(now, record[fieldName])),
+});
+
+const getNotesCell = ({ notes }) => toTextCell(notes);
+
+const buildMedicationColumns = () => ({
+	medication: ({ name }) => toTextCell(name),
+	ingredient: ({ ingredient }) => toTextCell(ingredient),
+	...buildAmountColumns(),
+	startDate: ({ startDate }) => formatDateString(startDate),
+	endDate: ({ endDate }) => endDate && formatDateString(endDate),
+	status: ({ status }) => t(`dataExport.statuses.${status}`),
+	notes: getNotesCell,
+});
+
+const buildDoseColumns = (now) => ({
+	...buildDateTimeColumns('scheduledAt', now),
+	medication: ({ medicationName }) => toTextCell(medicationName),
+	...buildAmountColumns(),
+	status: (dose) => t(`dataExport.statuses.${getDoseStatus(dose, now)}`),
+	actedDate: ({ actedAt }) => actedAt && formatDate(constructFrom(now, actedAt)),
+	actedTime: ({ actedAt }) => actedAt && formatTime(constructFrom(now, actedAt)),
+});
+
+const buildMeasurementColumns = (now) => ({
+	...buildDateTimeColumns('measuredAt', now),
+	type: ({ kind }) => t(`measurements.kinds.${kind}`),
+	systolic: ({ systolic }) => systolic,
+	diastolic: ({ diastolic }) => diastolic,
+	pulse: ({ pulse }) => pulse,
+	glucoseMgDl: ({ glucoseMgDl }) => glucoseMgDl,
+	context: ({ context }) => context && t(`measurements.contexts.${context}`),
+	class: (measurement) => t(`measurements.classes.${measurement.class}`),
+	notes: getNotesCell,
+});
+
+const buildAppointmentColumns = (now) => ({
+	...buildDateTimeColumns('startsAt', now),
+	type: ({ type }) => t(`agenda.types.${type}`),
+	title: ({ title }) => toTextCell(title),
+	place: ({ place }) => toTextCell(place),
+	status: ({ status }) => t(`agenda.statuses.${status}`),
+	notes: getNotesCell,
+});
+
+/** `buildColumns(now)` maps each column's locale key to the function that returns its cell. */
+const LAYOUT_BY_RESOURCE = {
+	medications: { sortField: 'startDate', buildColumns: buildMedicationColumns },
+	doseEvents: { sortField: 'scheduledAt', buildColumns: buildDoseColumns },
+	measurements: { sortField: 'measuredAt', buildColumns: buildMeasurementColumns },
+	appointments: { sortField: 'startsAt', buildColumns: buildAppointmentColumns },
+};
+
+export const EXPORT_RESOURCES = Object.keys(LAYOUT_BY_RESOURCE);
+
+/**
+ * Returns the spreadsheet of the `records` of `resource`, oldest first and without tombstones.
+ * Dates and times are in the time zone of `now`.
+ */
+export function buildExportCsv(resource, records, now) {
+	const { sortField, buildColumns } = LAYOUT_BY_RESOURCE[resource];
+	const columns = Object.entries(buildColumns(now));
+	const header = columns.map(([name]) => t(`dataExport.columns.${name}`));
+	const rows = records
+		.filter(({ deletedAt }) => !deletedAt)
+		.sort((a, b) => Number(a[sortField] > b[sortField]) - Number(a[sortField] < b[sortField]))
+		.map((record) => columns.map(([, getCell]) => getCell(record)));
+	return buildCsv([header, ...rows]);
+}
