@@ -4,18 +4,22 @@ import mitt from 'mitt';
 export function createFakeNotifier({ permissionStatus = 'granted', hasExactAlarms = true } = {}) {
 	const emitter = mitt();
 	const scheduledById = new Map();
+	const presentedById = new Map();
 
 	const notifier = {
 		permissionStatus,
 		hasExactAlarms,
-		dismissedIds: [],
 		openedSettings: [],
 
 		schedule: async (notification) => void scheduledById.set(notification.id, notification),
 		cancel: async (id) => void scheduledById.delete(id),
-		cancelAll: async () => scheduledById.clear(),
+		async cancelAll() {
+			scheduledById.clear();
+			presentedById.clear();
+		},
 		listScheduledIds: async () => [...scheduledById.keys()],
-		dismiss: async (id) => void notifier.dismissedIds.push(id),
+		listPresented: async () => [...presentedById.values()],
+		dismiss: async (id) => void presentedById.delete(id),
 		getPermissionStatus: async () => notifier.permissionStatus,
 		async requestPermission() {
 			if (notifier.permissionStatus === 'undetermined') notifier.permissionStatus = 'granted';
@@ -30,10 +34,13 @@ export function createFakeNotifier({ permissionStatus = 'granted', hasExactAlarm
 		},
 
 		getScheduled: () => [...scheduledById.values()].sort((a, b) => a.fireAt - b.fireAt),
-		/** Removes and returns the notifications that are due at `now`. */
+		/** Moves the notifications that are due at `now` to the tray, and returns them. */
 		fireDue(now) {
 			const due = notifier.getScheduled().filter(({ fireAt }) => fireAt <= now.getTime());
-			due.forEach(({ id }) => scheduledById.delete(id));
+			for (const notification of due) {
+				scheduledById.delete(notification.id);
+				presentedById.set(notification.id, notification);
+			}
 			return due;
 		},
 		/** Delivers the patient's `action` (`taken`, `skipped`, `snooze` or `open`). */
