@@ -1,5 +1,5 @@
-const LOW_SYSTOLIC_LIMIT = 90;
-const VERY_HIGH_GLUCOSE_LIMIT = 300;
+export const LOW_SYSTOLIC_LIMIT = 90;
+export const VERY_HIGH_GLUCOSE_LIMIT = 300;
 
 /** Inclusive lower bound of each blood pressure class in mmHg, in ascending severity. */
 export const BLOOD_PRESSURE_THRESHOLDS = [

@@ -91,6 +91,8 @@ CREATE TABLE `medications` (
 	`amountByTime` text,
 	`firstDoseAt` integer,
 	`totalDoseCount` integer,
+	`courseStart` text,
+	`courseEnd` text,
 	`stockAmount` real,
 	`stockCountedAt` integer,
 	`updatedAt` integer NOT NULL,

@@ -32,6 +32,9 @@ export const medications = sqliteTable(
 		/** A course is exactly `totalDoseCount` doses, of which the first is at `firstDoseAt`. */
 		firstDoseAt: integer(),
 		totalDoseCount: integer(),
+		/** Derived wall-clock `yyyy-MM-dd HH:mm` of the first and last dose, which travel keeps. */
+		courseStart: text(),
+		courseEnd: text(),
 		/** The stock, in `doseUnit`, when it was counted at `stockCountedAt`. */
 		stockAmount: real(),
 		stockCountedAt: integer(),
