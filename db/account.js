@@ -1,0 +1,18 @@
+import { getLocalValue, setLocalValue } from '@/db/localValues';
+import * as tables from '@/db/tables';
+
+const ACCOUNT_KEY = 'account';
+
+/** Returns `{userId, email}` of the account that owns every row in the database, or `null`. */
+export function getAccount(db) {
+	return getLocalValue(db, ACCOUNT_KEY);
+}
+
+export function setAccount(db, account) {
+	return setLocalValue(db, ACCOUNT_KEY, account);
+}
+
+/** Empties every table, which also removes the account and its Auth session. */
+export async function deleteAllRows(db) {
+	for (const table of Object.values(tables)) await db.delete(table);
+}

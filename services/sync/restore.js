@@ -1,0 +1,45 @@
+import { DAY_MS } from '@/constants/time';
+import { rewindReconciliation } from '@/db/doses';
+import { mergePulledRecords } from '@/db/syncPull';
+import { updateSyncState } from '@/db/syncState';
+import { SYNCED_TABLES } from '@/db/syncTables';
+import { getPositionAt } from '@/lib/pullCursor';
+import { pullPages } from '@/services/sync/pull';
+
+const RECENT_WINDOW_MS = 7 * DAY_MS;
+
+/**
+ * Gives a new phone what Today and the reminders need, ahead of the history. Everything commits in
+ * one transaction, so that no dose is generated from a medication whose doses have not arrived.
+ *
+ * @param {object | null} user - The server's profile.
+ */
+export async function restoreRecentRecords(run, user) {
+	// The server has every dose up to `lastSyncAt`. Later ones may need to be generated here.
+	const windowStart =
+		Math.min(run.clock.getNow().getTime(), user?.lastSyncAt ?? 0) - RECENT_WINDOW_MS;
+	const queries = [
+		{ resource: 'medications', orderField: 'syncedAt', position: getPositionAt(0) },
+		{ resource: 'doseEvents', orderField: 'scheduledAt', position: getPositionAt(windowStart) },
+		{ resource: 'measurements', orderField: 'measuredAt', position: getPositionAt(windowStart) },
+		{ resource: 'appointments', orderField: 'startsAt', position: getPositionAt(windowStart) },
+	];
+
+	const pages = user ? [{ resource: 'users', records: [user] }] : [];
+	for (const query of queries) {
+		await pullPages(run.server, query, ({ records }) => {
+			pages.push({ resource: query.resource, records });
+		});
+	}
+
+	await run.database.write(async (db) => {
+		let recordCount = 0;
+		for (const { resource, records } of pages) {
+			recordCount += (await mergePulledRecords(db, resource, records)).length;
+		}
+		await rewindReconciliation(db, windowStart);
+		await updateSyncState(db, { restore: { phase: 'history', recordCount } });
+	});
+	run.announceChanges(Object.keys(SYNCED_TABLES));
+	await run.refreshState();
+}
