@@ -5,6 +5,7 @@ import { HOUR_MS } from '@/constants/time';
 import {
 	auth,
 	connectionCodes,
+	disableAccount,
 	erasureRequests,
 	firestore,
 	pharmacyLinks,
@@ -14,11 +15,6 @@ import { readSharingState, revokeSharing } from './sharing/state';
 
 /** The rules accept an ID token until it expires, so an earlier erasure could be written over. */
 const ID_TOKEN_LIFETIME_MS = HOUR_MS;
-
-async function disableAccount(userId) {
-	await auth.updateUser(userId, { disabled: true });
-	await auth.revokeRefreshTokens(userId);
-}
 
 /** Stops all sharing, queues the erasure of `userId` and disables the account. Safe to repeat. */
 export async function queueErasure(userId, now) {

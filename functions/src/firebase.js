@@ -32,3 +32,9 @@ export async function fetchRecords(query) {
 	const { docs } = await query.get();
 	return docs.map(toRecord);
 }
+
+/** Blocks sign-in and token refresh for `userId`. */
+export async function disableAccount(userId) {
+	await auth.updateUser(userId, { disabled: true });
+	await auth.revokeRefreshTokens(userId);
+}
