@@ -1,0 +1,34 @@
+import { constructFrom } from 'date-fns/constructFrom';
+
+import { getMeasurementAlert } from '@/lib/classification';
+import { formatDateTime } from '@/lib/format';
+import { groupBy } from '@/lib/iterables';
+import { formatMeasurementValue } from '@/lib/measurementFormat';
+import { markup } from '@/lib/report/markup';
+import { t } from '@/locales';
+
+/** Per alert type. It keeps the summary on one page; the tables highlight every alert. */
+const MAX_LISTED_COUNT = 5;
+
+function renderAlertGroup(alert, measurements, now) {
+	const listed = measurements.slice(-MAX_LISTED_COUNT).reverse();
+	const unlistedCount = measurements.length - listed.length;
+	const items = listed.map((measurement, index) => {
+		const dateTime = formatDateTime(constructFrom(now, measurement.measuredAt));
+		return markup`${index > 0 && '; '}<span><strong>${formatMeasurementValue(measurement)}</strong> (${dateTime})</span>`;
+	});
+	return markup`<p>
+		<b>${t(`measurements.alerts.${alert}`)}, ${t('measurements.count', { count: measurements.length })}:</b>
+		${items} ${unlistedCount > 0 && t('report.document.alerts.more', { count: unlistedCount })}
+	</p>`;
+}
+
+/** Renders the count and the latest readings of each alert type. `measurements` are oldest first. */
+export function renderAlertSummary(measurements, now) {
+	const groups = [...groupBy(measurements.filter(getMeasurementAlert), getMeasurementAlert)];
+	return markup`<section class="alerts">
+		<h2>${t('report.document.alerts.title')}</h2>
+		${groups.map(([alert, group]) => renderAlertGroup(alert, group, now))}
+		${groups.length === 0 && markup`<p>${t('report.document.alerts.none')}</p>`}
+	</section>`;
+}
