@@ -3,11 +3,16 @@ import { useEffect, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
 import { useDependencies, useServices } from '@/context/DependenciesProvider';
+import { isExpectedError } from '@/lib/errorMessages';
 import { t } from '@/locales';
 
 function createQueryClient(crashReporter) {
 	return new QueryClient({
-		queryCache: new QueryCache({ onError: (error) => crashReporter.reportError(error) }),
+		queryCache: new QueryCache({
+			onError(error) {
+				if (!isExpectedError(error)) crashReporter.reportError(error);
+			},
+		}),
 		defaultOptions: {
 			// Queries read SQLite: they need no network, and only `recordsChanged` makes them stale.
 			queries: { networkMode: 'always', staleTime: Infinity, retry: false },
@@ -29,10 +34,12 @@ export default function QueryProvider({ children }) {
 	const [queryClient] = useState(() => createQueryClient(crashReporter));
 
 	useEffect(() => {
-		const invalidateResources = ({ resources }) =>
-			queryClient.invalidateQueries({
-				predicate: (query) => resources.some((name) => query.meta?.resources.includes(name)),
-			});
+		function invalidateResources({ resources }) {
+			const predicate = (query) => resources.some((name) => query.meta?.resources.includes(name));
+			// A form reads its record once, so a reopened one must not receive a stale cached copy.
+			queryClient.removeQueries({ predicate, type: 'inactive' });
+			queryClient.invalidateQueries({ predicate });
+		}
 		const clearCache = () => queryClient.clear();
 
 		events.on('recordsChanged', invalidateResources);

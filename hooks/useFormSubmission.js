@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { useDependencies } from '@/context/DependenciesProvider';
+import { isExpectedError } from '@/lib/errorMessages';
 
 /**
  * Returns `submitForm`, which validates `form` and then awaits `onSubmit(values)`. A second tap
@@ -21,7 +22,7 @@ export function useFormSubmission(form, onSubmit) {
 		try {
 			await form.handleSubmit((values) => onSubmit(values))();
 		} catch (error) {
-			crashReporter.reportError(error);
+			if (!isExpectedError(error)) crashReporter.reportError(error);
 			setSubmitError(error);
 		}
 		isLockedRef.current = false;

@@ -1,7 +1,7 @@
 import { CONSENT_VERSION } from '@/constants/consent';
 import { NO_SHARING, updateSharing } from '@/db/pharmacy';
 import { CONNECTION_CODE_LIFETIME_MS } from '@/lib/connectionCode';
-import { createCodedError } from '@/lib/errors';
+import { assertOnline } from '@/lib/errors';
 
 /** The access log has one entry per link and day, so this is at least a year. */
 export const ACCESS_LOG_LIMIT = 366;
@@ -38,6 +38,17 @@ export function createPharmacyService({
 				(linkState) => storeChanges(linkState ?? { link: null, pharmacy: null }),
 				handleListenerError,
 			),
+			api.pharmacy.subscribeToOpenConsent(
+				userId,
+				(consent) => storeChanges({ consent }),
+				handleListenerError,
+			),
+			api.pharmacy.subscribeToPendingCode(
+				userId,
+				// A redeemed code stays stored, or the tab would look unlinked until the pharmacy loads.
+				(connectionCode) => connectionCode && storeChanges({ connectionCode }),
+				handleListenerError,
+			),
 		];
 		subscription = { userId, listenerRemovers };
 	}
@@ -64,7 +75,7 @@ export function createPharmacyService({
 
 	/** Runs `request(userId)`. Without a network it rejects at once with the code `offline`. */
 	async function sendRequest(request) {
-		if (!network.isOnline()) throw createCodedError('offline', 'The request needs a network.');
+		assertOnline(network);
 		try {
 			return await request(session.getState().userId);
 		} catch (error) {
@@ -109,11 +120,14 @@ export function createPharmacyService({
 		/** Creates a connection code, which replaces the pending one. Needs an open consent. */
 		generateConnectionCode: () =>
 			sendRequest(async (userId) => {
-				const connectionCode = await api.callables.generateConnectionCode();
+				const { code, expiresAt } = await api.callables.generateConnectionCode();
+				const createdAt = expiresAt - CONNECTION_CODE_LIFETIME_MS;
 				// Without the offset, a phone whose clock is a day ahead would show a new code as expired.
-				const createdAt = connectionCode.expiresAt - CONNECTION_CODE_LIFETIME_MS;
 				const clockOffsetMs = createdAt - clock.getNow().getTime();
-				await storeSharing(userId, { connectionCode, clockOffsetMs });
+				await storeSharing(userId, {
+					connectionCode: { code, createdAt, expiresAt },
+					clockOffsetMs,
+				});
 			}),
 
 		// A consent covers exactly one link, so either action ends the consent, code and link.
