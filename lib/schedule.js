@@ -3,6 +3,7 @@ import { constructFrom } from 'date-fns/constructFrom';
 
 import { DAY_MS } from '@/constants/time';
 import { parseLocalDateTime, toDateString, toTimeString } from '@/lib/dates';
+import { isDeepEqual } from '@/lib/equality';
 import { takeFirst, takeWhile } from '@/lib/iterables';
 import { SCHEDULE_FIELDS } from '@/lib/merge';
 
@@ -170,15 +171,8 @@ export function isMedicationFinished(medication, now) {
 
 /** Returns whether `values` change the times, days, amounts or status of `medication`. */
 export function hasScheduleChanged(medication, values) {
-	return SCHEDULE_FIELDS.some(
-		(field) =>
-			values[field] !== undefined &&
-			serializeValue(values[field]) !== serializeValue(medication[field]),
+	const ignoreOrder = (value = null) => (Array.isArray(value) ? [...value].sort() : value);
+	return SCHEDULE_FIELDS.filter((field) => values[field] !== undefined).some(
+		(field) => !isDeepEqual(ignoreOrder(values[field]), ignoreOrder(medication[field])),
 	);
-}
-
-/** Serializes `value` without the order of its items or keys, which has no meaning in a schedule. */
-function serializeValue(value = null) {
-	if (value === null || typeof value !== 'object') return String(value);
-	return (Array.isArray(value) ? [...value] : Object.entries(value)).sort().join();
 }

@@ -3,6 +3,7 @@ import { findDoses, listCurrentDoses } from '@/db/doses';
 import { listMedications, listStockLevels } from '@/db/medications';
 import { getReminderSettings } from '@/db/reminderSettings';
 import { getLowStockNoticeTimes, saveLowStockNoticeTimes } from '@/db/reminderState';
+import { isDeepEqual } from '@/lib/equality';
 import { planReminders } from '@/lib/reminderPlan';
 import { isDosePending } from '@/lib/schedule';
 
@@ -25,28 +26,29 @@ async function buildPlan(db, scheduledIds, now) {
 export function createNotificationScheduler({ database, clock, notifier }) {
 	// Empty at a cold start, which therefore reschedules everything: after a force-stop, Android
 	// still lists notifications whose alarms it has cancelled.
-	let appliedContents = new Set();
+	const appliedById = new Map();
 
 	return {
+		/** Makes the next `applyPlan` reschedule every notification. */
+		invalidatePlan() {
+			appliedById.clear();
+		},
+
 		async applyPlan() {
 			const scheduledIds = await notifier.listScheduledIds();
 			const plan = await database.write((db) => buildPlan(db, scheduledIds, clock.getNow()));
-			const previousContents = appliedContents;
-			// If a call below fails, the next run trusts nothing and reschedules everything.
-			appliedContents = new Set();
 
 			// Cancelling comes first, because iOS drops whatever exceeds its limit.
 			const plannedIds = new Set(plan.map(({ id }) => id));
 			for (const id of scheduledIds) {
 				if (!plannedIds.has(id)) await notifier.cancel(id);
 			}
-			const contents = plan.map((notification) => JSON.stringify(notification));
-			for (const [index, notification] of plan.entries()) {
-				const isApplied =
-					scheduledIds.includes(notification.id) && previousContents.has(contents[index]);
-				if (!isApplied) await notifier.schedule(notification);
+			for (const notification of plan) {
+				const { id } = notification;
+				if (scheduledIds.includes(id) && isDeepEqual(appliedById.get(id), notification)) continue;
+				await notifier.schedule(notification);
+				appliedById.set(id, notification);
 			}
-			appliedContents = new Set(contents);
 		},
 
 		/** Removes each dose reminder from the tray once none of its doses is pending. */

@@ -59,7 +59,7 @@ export function createReminderService(dependencies) {
 	 * @param {{route: string, doseIds?: string[]}} response.data
 	 */
 	async function handleResponse(response) {
-		if (response.action === 'open') return requestOpen(response.data.route);
+		if (response.action === 'open') return requestOpen(response.data.route ?? '/');
 		await mutex.runExclusive(async () => {
 			await applyDoseAction(response);
 			await updateNotifications();
@@ -87,7 +87,11 @@ export function createReminderService(dependencies) {
 				subscribeToEvent('localDataCleared', () =>
 					runInBackground(mutex.runExclusive(() => notifier.cancelAll())),
 				),
-				lifecycle.subscribeToForeground(refreshInBackground),
+				lifecycle.subscribeToForeground(() => {
+					// Alarms that were set before the patient allowed exact ones would stay inexact.
+					scheduler.invalidatePlan();
+					refreshInBackground();
+				}),
 				notifier.subscribeToResponses((response) => runInBackground(handleResponse(response))),
 			];
 			refreshInBackground();
