@@ -44,6 +44,10 @@ service cloud.firestore {
 			return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
 		}
 
+		function isOptionalDateTime(value) {
+			return value == null || value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2} [0-9]{2}:[0-9]{2}');
+		}
+
 		function isDoseAmount(value) {
 			return value is number && value >= 0.01 && value <= 1000;
 		}
@@ -155,8 +159,8 @@ service cloud.firestore {
 						&& (data.get('amountByTime', null) == null || isAmountByTime(data.amountByTime))
 						&& isOptionalTimestamp(data.get('firstDoseAt', null))
 						&& isOptionalInteger(data.get('totalDoseCount', null), 1, 5000)
-						&& isOptionalText(data.get('courseStart', null), 16)
-						&& isOptionalText(data.get('courseEnd', null), 16)
+						&& isOptionalDateTime(data.get('courseStart', null))
+						&& isOptionalDateTime(data.get('courseEnd', null))
 						&& isOptionalNumber(data.get('stockAmount', null), 0, 100000)
 						&& isOptionalTimestamp(data.get('stockCountedAt', null));
 				}
