@@ -1,6 +1,6 @@
 // The phone's copy of the sharing documents, which only the server writes.
+import { getAccount } from '@/db/account';
 import { getLocalValue, setLocalValue } from '@/db/localValues';
-import { getUser } from '@/db/users';
 import { isDeepEqual } from '@/lib/equality';
 
 const SHARING_KEY = 'pharmacy.sharing';
@@ -25,7 +25,7 @@ export async function getSharing(db) {
  * the database still belongs to `userId`, because a response can arrive after sign-out.
  */
 export async function updateSharing(db, userId, changes) {
-	if ((await getUser(db))?.id !== userId) return false;
+	if ((await getAccount(db))?.userId !== userId) return false;
 	const previous = await getSharing(db);
 	const next = { ...previous, ...changes };
 	if (isDeepEqual(next, previous)) return false;

@@ -3,13 +3,10 @@ import { constructFrom } from 'date-fns/constructFrom';
 import { getDoseStatus } from '@/lib/adherence';
 import { buildCsv, toTextCell } from '@/lib/csv';
 import { formatDate, formatDateString, formatDecimal, formatTime } from '@/lib/format';
+import { getDisplayClass } from '@/lib/measurementFormat';
+import { isMedicationFinished } from '@/lib/schedule';
+import { describeSchedule } from '@/lib/scheduleDescription';
 import { t } from '@/locales';
-
-const buildAmountColumns = () => ({
-	strength: ({ strength }) => toTextCell(strength),
-	doseAmount: ({ doseAmount }) => formatDecimal(doseAmount),
-	doseUnit: ({ doseUnit }) => doseUnit,
-});
 
 const buildDateTimeColumns = (fieldName, now) => ({
 	date: (record) => formatDate(constructFrom(now, record[fieldName])),
@@ -17,21 +14,28 @@ const buildDateTimeColumns = (fieldName, now) => ({
 });
 
 const getNotesCell = ({ notes }) => toTextCell(notes);
+const getStrengthCell = ({ strength }) => toTextCell(strength);
 
-const buildMedicationColumns = () => ({
+const getMedicationStatus = (medication, now) =>
+	isMedicationFinished(medication, now) ? 'finished' : medication.status;
+
+const buildMedicationColumns = (now) => ({
 	medication: ({ name }) => toTextCell(name),
 	ingredient: ({ ingredient }) => toTextCell(ingredient),
-	...buildAmountColumns(),
+	strength: getStrengthCell,
+	schedule: (medication) => describeSchedule(medication, now),
 	startDate: ({ startDate }) => formatDateString(startDate),
 	endDate: ({ endDate }) => endDate && formatDateString(endDate),
-	status: ({ status }) => t(`dataExport.statuses.${status}`),
+	status: (medication) => t(`dataExport.statuses.${getMedicationStatus(medication, now)}`),
 	notes: getNotesCell,
 });
 
 const buildDoseColumns = (now) => ({
 	...buildDateTimeColumns('scheduledAt', now),
 	medication: ({ medicationName }) => toTextCell(medicationName),
-	...buildAmountColumns(),
+	strength: getStrengthCell,
+	doseAmount: ({ doseAmount }) => formatDecimal(doseAmount),
+	doseUnit: ({ doseUnit }) => doseUnit,
 	status: (dose) => t(`dataExport.statuses.${getDoseStatus(dose, now)}`),
 	actedDate: ({ actedAt }) => actedAt && formatDate(constructFrom(now, actedAt)),
 	actedTime: ({ actedAt }) => actedAt && formatTime(constructFrom(now, actedAt)),
@@ -45,7 +49,7 @@ const buildMeasurementColumns = (now) => ({
 	pulse: ({ pulse }) => pulse,
 	glucoseMgDl: ({ glucoseMgDl }) => glucoseMgDl,
 	context: ({ context }) => context && t(`measurements.contexts.${context}`),
-	class: (measurement) => t(`measurements.classes.${measurement.class}`),
+	class: (measurement) => t(`measurements.classes.${getDisplayClass(measurement)}`),
 	notes: getNotesCell,
 });
 

@@ -1,3 +1,4 @@
+import { getAccount } from '@/db/account';
 import { listExportPage } from '@/db/dataExport';
 import { toDateString } from '@/lib/dates';
 import { buildExportCsv, EXPORT_RESOURCES } from '@/lib/exportCsv';
@@ -58,8 +59,12 @@ export function createDataExportService({ api, database, clock, documents, netwo
 		 * @returns {Promise<{hasSharingHistory: boolean}>}
 		 */
 		async exportJson() {
-			const [profile] = await listAllRecords('users');
-			const data = { profile, sharingHistory: await fetchSharingHistory(profile.id) };
+			const { userId, email } = await database.read(getAccount);
+			const [user] = await listAllRecords('users');
+			const data = {
+				profile: { ...user, email },
+				sharingHistory: await fetchSharingHistory(userId),
+			};
 			for (const resource of EXPORT_RESOURCES) data[resource] = await listAllRecords(resource);
 			await shareExport('all', 'json', buildExportJson(data, clock.getNow()));
 			return { hasSharingHistory: data.sharingHistory !== null };
