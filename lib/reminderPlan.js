@@ -5,6 +5,7 @@ import { subDays } from 'date-fns/subDays';
 import { MAX_TIMES_PER_DAY } from '@/constants/limits';
 import { MINUTE_MS } from '@/constants/time';
 import { getMissedCutoff } from '@/lib/adherence';
+import { getReminderAt } from '@/lib/appointments';
 import { parseLocalDateTime, toDateString } from '@/lib/dates';
 import { groupBy, takeFirst } from '@/lib/iterables';
 import {
@@ -52,13 +53,13 @@ function groupDoses(kind, doses, getFireAt) {
 
 function planDoseNotifications(state, isUndelivered, now) {
 	const doses = listPendingDoses(state, now);
-	const getReminderAt = (dose) => dose.snoozedUntil ?? dose.scheduledAt;
+	const getDueAt = (dose) => dose.snoozedUntil ?? dose.scheduledAt;
 	const getFollowUpAt = (dose) => dose.scheduledAt + FOLLOW_UP_DELAY_MS;
 	const followUpDoses = state.settings.hasFollowUp
-		? doses.filter((dose) => getReminderAt(dose) < getFollowUpAt(dose))
+		? doses.filter((dose) => getDueAt(dose) < getFollowUpAt(dose))
 		: [];
 
-	const reminders = groupDoses('dose', doses, getReminderAt).filter(isUndelivered);
+	const reminders = groupDoses('dose', doses, getDueAt).filter(isUndelivered);
 	const followUps = groupDoses('followUp', followUpDoses, getFollowUpAt).filter(isUndelivered);
 	return [
 		...reminders.slice(0, MAX_NOTIFICATION_COUNT + 1),
@@ -67,12 +68,12 @@ function planDoseNotifications(state, isUndelivered, now) {
 }
 
 function planAppointmentNotifications({ appointments, settings }, now) {
-	return appointments
-		.filter((appointment) => appointment.reminderOffsetMin !== null)
-		.map((appointment) => {
-			const fireAt = appointment.startsAt - appointment.reminderOffsetMin * MINUTE_MS;
-			return buildAppointmentNotification(appointment, fireAt, settings, now);
-		});
+	return appointments.flatMap((appointment) => {
+		const fireAt = getReminderAt(appointment);
+		return fireAt === null
+			? []
+			: [buildAppointmentNotification(appointment, fireAt, settings, now)];
+	});
 }
 
 /** Returns 09:00 five days before `runOutAt`, or the next 09:00 if that has passed. */
