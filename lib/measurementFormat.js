@@ -1,4 +1,5 @@
 import { classifyMeasurement, getMeasurementAlert } from '@/lib/classification';
+import { formatRelativeDateTime } from '@/lib/format';
 import { t } from '@/locales';
 
 /** The palette tone of each result of `getDisplayClass`. */
@@ -27,4 +28,9 @@ export function formatMeasurementValue({ kind, systolic, diastolic, glucoseMgDl 
 /** `130/80 mmHg` or `110 mg/dL`. */
 export function formatMeasurement(measurement) {
 	return `${formatMeasurementValue(measurement)} ${t(`measurements.units.${measurement.kind}`)}`;
+}
+
+/** `130/80 mmHg, hoje às 08:05` */
+export function describeMeasurement(measurement, now) {
+	return `${formatMeasurement(measurement)}, ${formatRelativeDateTime(measurement.measuredAt, now)}`;
 }

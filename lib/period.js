@@ -20,6 +20,16 @@ export function getPeriodOfMonths(monthCount, lastDay) {
 	return { startDate: toDateString(firstDay), endDate: toDateString(lastDay) };
 }
 
+/** Returns the report's preset periods by name. Each ends on the day of `now`. */
+export function getPresetPeriods(now) {
+	return {
+		last30Days: getPeriodOfDays(30, now),
+		last3Months: getPeriodOfMonths(3, now),
+		last6Months: getPeriodOfMonths(6, now),
+		last12Months: getPeriodOfMonths(12, now),
+	};
+}
+
 /** Returns the instants of `period` in the time zone of `now`. `endAt` is exclusive. */
 export function getPeriodBounds({ startDate, endDate }, now) {
 	return {

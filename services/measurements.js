@@ -11,17 +11,15 @@ export function createMeasurementService({ database, clock, generateId, events }
 
 	return {
 		/** Stores `values` with their class and returns the row. */
-		createMeasurement: (values) =>
-			writeMeasurement((db, now) => {
+		async createMeasurement(values) {
+			const measurement = await writeMeasurement((db, now) => {
 				const defaults = { source: 'manual', measuredAt: now.getTime() };
-				const row = {
-					...defaults,
-					...values,
-					id: generateId(),
-					class: classifyMeasurement(values),
-				};
-				return insertRecord(db, measurements, row, now);
-			}),
+				const derived = { id: generateId(), class: classifyMeasurement(values) };
+				return insertRecord(db, measurements, { ...defaults, ...values, ...derived }, now);
+			});
+			events.emit('measurementCreated', measurement);
+			return measurement;
+		},
 
 		/**
 		 * Applies `values`, classifies the result and returns the row. If a pull deleted the
