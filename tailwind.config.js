@@ -11,6 +11,8 @@ const toCssVariables = (palette) =>
 export default {
 	content: ['./{app,components,device}/**/*.{js,jsx}', './dev/standIns/*.jsx'],
 	presets: [nativewindPreset],
+	// No class uses `dark:`. The default, `media`, makes NativeWind throw when its CSS loads late.
+	darkMode: 'class',
 	theme: {
 		fontSize: FONT_SIZES,
 		extend: {

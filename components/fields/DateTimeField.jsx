@@ -7,7 +7,14 @@ import Field from '@/components/fields/Field';
 import IconButton from '@/components/ui/IconButton';
 
 /** A `date` (`yyyy-MM-dd`) or `time` (`HH:mm`) field, by `mode`. An optional one clears to `null`. */
-export default function DateTimeField({ name, label, mode, isOptional = false, ...fieldProps }) {
+export default function DateTimeField({
+	name,
+	label,
+	mode,
+	isOptional = false,
+	accessory,
+	...fieldProps
+}) {
 	const { t } = useTranslation();
 	const { field, fieldState } = useController({ name });
 
@@ -23,6 +30,7 @@ export default function DateTimeField({ name, label, mode, isOptional = false, .
 						onPress={() => field.onChange(null)}
 					/>
 				) : null}
+				{accessory}
 			</View>
 		</Field>
 	);

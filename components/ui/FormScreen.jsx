@@ -11,6 +11,14 @@ import SheetScreen from '@/components/ui/SheetScreen';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 
+/** Returns the first message in `errors`, which nests for a field array. */
+function findErrorMessage(errors) {
+	if (typeof errors?.message === 'string') return errors.message;
+	return Object.values(errors ?? {})
+		.map(findErrorMessage)
+		.find(Boolean);
+}
+
 /**
  * A sheet around the react-hook-form `form`. It asks before it discards edits, and keeps them when
  * a save fails.
@@ -58,8 +66,8 @@ export default function FormScreen({
 	function getFooterMessage() {
 		if (submitError) return getErrorMessage?.(submitError) ?? t('common.saveError');
 		// The invalid field can be scrolled out of view, so the footer repeats its message.
-		const [fieldError] = Object.values(errors);
-		return fieldError && t('common.validation.summary', { message: fieldError.message ?? '' });
+		const message = findErrorMessage(errors);
+		return message && t('common.validation.summary', { message });
 	}
 
 	return (
