@@ -1,0 +1,1 @@
+export const consoleCrashReporter = { reportError: (error) => console.warn(error) };
