@@ -1,11 +1,14 @@
 // An instant is epoch milliseconds in the app and a Timestamp in Firestore.
 import { Timestamp } from 'firebase/firestore';
 
-/** Returns `fields` as document data. Every field named `...At` is an instant. */
+const INSTANT_FIELD_PATTERN = /(At|Until)$/;
+
+/** Returns `fields` as document data. A field named `...At` or `...Until` is an instant. */
 export function toDocumentData(fields) {
 	const data = {};
 	for (const [name, value] of Object.entries(fields)) {
-		data[name] = name.endsWith('At') && value !== null ? Timestamp.fromMillis(value) : value;
+		const isInstant = value !== null && INSTANT_FIELD_PATTERN.test(name);
+		data[name] = isInstant ? Timestamp.fromMillis(value) : value;
 	}
 	return data;
 }
