@@ -7,15 +7,18 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Starts a formula or an error value. Includes the full-width forms of `=`, `+`, `-` and `@`. */
 const FORMULA_PATTERN = /^[=+\-@#\uFF1D\uFF0B\uFF0D\uFF20]/;
 const BOOLEAN_PATTERN = /^(verdadeiro|falso|true|false)$/;
-/** The words that can occur inside a number, an amount of money, a date or a time. */
+const MONTH_PATTERN = /^(jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)/;
+/** The other words of a date, time, number or price: `seg 7/1`, `8 pm`, `1e5`, `R$ 25`. */
 const VALUE_WORD_PATTERN =
-	/^((jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez).*|[ap]m?|de|[ertz])$/;
+	/^(dom(ingo)?|seg(unda)?|ter(ca)?|qua(rta)?|qui(nta)?|sex(ta)?|sab(ado)?|feira|de|[ap]m?|[ertz])$/;
+
+const isValueWord = (word) => MONTH_PATTERN.test(word) || VALUE_WORD_PATTERN.test(word);
 
 function isConvertedBySpreadsheet(text) {
 	const normalizedText = normalizeText(text);
 	if (FORMULA_PATTERN.test(normalizedText) || BOOLEAN_PATTERN.test(normalizedText)) return true;
 	const words = normalizedText.match(/[a-z]+/g) ?? [];
-	return /\d/.test(normalizedText) && words.every((word) => VALUE_WORD_PATTERN.test(word));
+	return /\d/.test(normalizedText) && words.every(isValueWord);
 }
 
 /**

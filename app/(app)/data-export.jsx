@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
+import RestoreProgressBanner from '@/components/account/RestoreProgressBanner';
 import ExportButton from '@/components/privacy/ExportButton';
 import Banner from '@/components/ui/Banner';
 import Card from '@/components/ui/Card';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
-import { useSyncState } from '@/hooks/account';
 import { useExportData } from '@/hooks/dataExport';
 import { EXPORT_RESOURCES } from '@/lib/exportCsv';
 
 export default function DataExportScreen() {
 	const { t } = useTranslation();
-	const { restore } = useSyncState();
 	const exportMutation = useExportData();
 
 	return (
 		<Screen title={t('dataExport.title')}>
 			<Text>{t('dataExport.introduction')}</Text>
-			{restore && (
-				<Banner tone="warning" icon="warning" message={t('dataExport.restoreInProgress')} />
-			)}
+			<RestoreProgressBanner />
 			<Card>
 				<Text role="heading" variant="heading">
 					{t('dataExport.csvTitle')}

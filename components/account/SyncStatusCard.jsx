@@ -30,7 +30,7 @@ export default function SyncStatusCard() {
 	const { sync } = useServices();
 	const now = useNow();
 	const syncState = useSyncState();
-	const { pendingCount, errorCode, lastSuccessAt, isRunning } = syncState;
+	const { pendingCount, errorCode, lastSuccessAt, restore, isRunning } = syncState;
 	const status = getSyncStatus(syncState);
 
 	return (
@@ -46,6 +46,7 @@ export default function SyncStatusCard() {
 					) : null}
 				</View>
 			</View>
+			{restore && <Text>{t('sync.restore.progress', { count: restore.recordCount })}</Text>}
 			{errorCode && <Text>{t(`sync.causes.${errorCode}`)}</Text>}
 			<Button
 				label={t(errorCode ? 'common.retry' : 'sync.syncNow')}

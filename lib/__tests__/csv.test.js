@@ -59,6 +59,7 @@ describe('toTextCell', () => {
 		'R$ 25',
 		'5 de março',
 		'Dez/26',
+		'sáb 9/1',
 		'FALSO',
 	])('keeps %j from becoming a number, date or boolean', (text) => {
 		expect(toTextCell(text)).toBe(`'${text}`);
