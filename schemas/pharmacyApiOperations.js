@@ -4,8 +4,20 @@ import {
 	measurementSchema,
 	medicationSchema,
 } from './pharmacyApiRecords';
-import { pharmacyProfileSchema, recordQuerySchema, redemptionSchema } from './pharmacyApiRequests';
-import { defineRecordPage, linkSchema } from './pharmacyApiResponses';
+import {
+	bundleQuerySchema,
+	linkQuerySchema,
+	pharmacyProfileSchema,
+	recordQuerySchema,
+	redemptionSchema,
+} from './pharmacyApiRequests';
+import {
+	bundleSchema,
+	defineRecordPage,
+	linkPageSchema,
+	linkSchema,
+	summarySchema,
+} from './pharmacyApiResponses';
 
 const defineOperation = (operation) => ({
 	method: 'get',
@@ -39,8 +51,26 @@ export const PHARMACY_API_OPERATIONS = {
 		status: 201,
 		responseSchema: linkSchema,
 	}),
+	listLinks: defineOperation({
+		path: '/v1/links',
+		summary: "List the pharmacy's patients, newest link first",
+		querySchema: linkQuerySchema,
+		responseSchema: linkPageSchema,
+	}),
+	getSummary: defineOperation({
+		path: '/v1/links/:linkId/summary',
+		summary: "Summarize the patient's last 30 days",
+		responseSchema: summarySchema,
+	}),
 	listMedications: defineRecordOperation('medications', medicationSchema, 'updatedAt'),
 	listDoses: defineRecordOperation('doses', doseSchema, 'scheduledAt'),
 	listMeasurements: defineRecordOperation('measurements', measurementSchema, 'measuredAt'),
 	listAppointments: defineRecordOperation('appointments', appointmentSchema, 'startsAt'),
+	getFhirBundle: defineOperation({
+		path: '/v1/links/:linkId/fhir',
+		summary: "Export the patient's data as FHIR R4",
+		querySchema: bundleQuerySchema,
+		mediaType: 'application/fhir+json',
+		responseSchema: bundleSchema,
+	}),
 };

@@ -11,15 +11,14 @@ import {
 	pharmacyLinks,
 	users,
 } from './firebase';
-import { readSharingState, revokeSharing } from './sharing/state';
+import { revokeSharing, runSharingTransaction } from './sharing/state';
 
 /** The rules accept an ID token until it expires, so an earlier erasure could be written over. */
 const ID_TOKEN_LIFETIME_MS = HOUR_MS;
 
 /** Stops all sharing, queues the erasure of `userId` and disables the account. Safe to repeat. */
 export async function queueErasure(userId, now) {
-	await firestore.runTransaction(async (transaction) => {
-		const state = await readSharingState(transaction, userId);
+	await runSharingTransaction(userId, (transaction, state) => {
 		if (state.isDeletionRequested) return;
 		revokeSharing(transaction, state, now);
 		transaction.set(

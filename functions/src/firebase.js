@@ -15,6 +15,9 @@ export const pharmacies = firestore.collection('pharmacies');
 /** Keyed by uid. It is outside `users`, so that it outlasts a partial erasure. */
 export const erasureRequests = firestore.collection('erasureRequests');
 
+/** A burst of requests for one document can exhaust the default of 5 attempts. */
+export const TRANSACTION_OPTIONS = { maxAttempts: 10 };
+
 /**
  * Returns the fields of `snapshot` with its `id`, and Timestamps as epoch milliseconds, which is
  * the shape that `lib/` takes. A missing document yields only `id`.

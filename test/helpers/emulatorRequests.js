@@ -37,6 +37,10 @@ async function sendAuthRequest(path, body, token) {
 	return response.body;
 }
 
+export function createCredentials() {
+	return { email: `${randomUUID()}@example.com`, password: randomUUID() };
+}
+
 /** Signs in with `email` and `password`, and returns the ID token. */
 export async function fetchIdToken({ email, password }) {
 	const body = { email, password, returnSecureToken: true };
@@ -47,7 +51,7 @@ export async function fetchIdToken({ email, password }) {
 /** Creates a random account with the custom `claims` and signs it in. */
 export async function createSignedInAccount(claims = {}) {
 	assertEmulatorEnvironment();
-	const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+	const credentials = createCredentials();
 	const { localId } = await sendAuthRequest('accounts:signUp?key=emulator', credentials);
 	await sendAuthRequest(
 		`projects/${PROJECT_ID}/accounts:update`,

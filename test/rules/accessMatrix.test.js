@@ -50,6 +50,7 @@ const MATRIX = [
 	],
 	["a user's rateLimits", `${userPath}/rateLimits/codeGeneration`, { userId }, NO_ACCESS],
 	["a pharmacy's rateLimits", `pharmacies/${pharmacyId}/rateLimits/a`, { userId }, NO_ACCESS],
+	['locks', `${userPath}/locks/sharing`, { userId }, NO_ACCESS],
 	['erasureRequests', `erasureRequests/${userId}`, { userId }, NO_ACCESS],
 	['an unknown collection', `roles/${userId}`, { userId }, NO_ACCESS],
 	['a nested collection', `${userPath}/medications/a/doseEvents/a`, buildDose(), NO_ACCESS],

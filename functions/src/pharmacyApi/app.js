@@ -5,9 +5,12 @@ import { MAX_BODY_BYTES } from '@/schemas/pharmacyApiRequests';
 
 import { pharmacies } from '../firebase';
 import { authenticatePharmacy } from './authentication';
+import { getFhirBundle } from './fhir/bundle';
+import { listLinks } from './patientList';
 import { createValidationProblem, parseInput, ProblemError, sendProblem } from './problems';
 import { createRecordHandler, RECORD_TYPES } from './records';
 import { redeemCode } from './redemption';
+import { getSummary } from './summary';
 
 async function putPharmacy({ pharmacyId, body: profile }) {
 	await pharmacies.doc(pharmacyId).set(profile);
@@ -18,10 +21,13 @@ async function putPharmacy({ pharmacyId, body: profile }) {
 const HANDLERS = {
 	putPharmacy,
 	redeemCode,
+	listLinks,
+	getSummary,
 	listMedications: createRecordHandler(RECORD_TYPES.medications),
 	listDoses: createRecordHandler(RECORD_TYPES.doses),
 	listMeasurements: createRecordHandler(RECORD_TYPES.measurements),
 	listAppointments: createRecordHandler(RECORD_TYPES.appointments),
+	getFhirBundle,
 };
 
 /** Cloud Functions parses the body before the app runs, so `express.json` could not limit it. */

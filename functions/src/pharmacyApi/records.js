@@ -1,5 +1,6 @@
 import { getDoseStatus } from '@/lib/adherence';
 import { classifyMeasurement, getMeasurementAlert } from '@/lib/classification';
+import { toDateString } from '@/lib/dates';
 
 import { fetchPage } from './pagination';
 import { authorizeLink, hasConsent, logAccess } from './patientAccess';
@@ -12,6 +13,17 @@ const REDACTED_MEDICATION_FIELDS = {
 	doseAmount: null,
 	doseUnit: null,
 };
+
+/**
+ * Adds `lastDate` and `isFinished` from the stored bounds. The server never runs the dose
+ * generator, whose cost would depend on client input. A paused course continues when resumed.
+ */
+export function presentMedication(medication, patient) {
+	const { status, courseEnd, endDate } = medication;
+	const lastDate = status === 'active' && courseEnd ? courseEnd.split(' ')[0] : endDate;
+	const isFinished = Boolean(lastDate) && lastDate < toDateString(patient.now);
+	return { ...medication, lastDate, isFinished };
+}
 
 /** A dose that passed the 2 h limit after the last sync may be recorded on the phone. */
 function getSharedDoseStatus(dose, patient) {
@@ -39,7 +51,7 @@ export const RECORD_TYPES = {
 		collectionName: 'medications',
 		category: 'medications',
 		timeField: 'updatedAt',
-		presentRecord: (medication) => medication,
+		presentRecord: presentMedication,
 	},
 	doses: {
 		collectionName: 'doseEvents',

@@ -1,21 +1,24 @@
-import { connectionCodes, firestore, pharmacies, pharmacyLinks, toRecord } from '../firebase';
+import {
+	connectionCodes,
+	firestore,
+	pharmacies,
+	pharmacyLinks,
+	toRecord,
+	TRANSACTION_OPTIONS,
+} from '../firebase';
 import { readRateLimit } from '../rateLimit';
-import { readSharingState } from '../sharing/state';
+import { runSharingTransaction } from '../sharing/state';
 import { ProblemError } from './problems';
 
-/** Returns the user and the consent of `code`, or `null` when it cannot be redeemed at `now`. */
-async function findRedeemableCode(transaction, code, now) {
-	const { userId, status, expiresAt } = toRecord(await transaction.get(connectionCodes.doc(code)));
-	if (status !== 'pending' || expiresAt <= now.getTime()) return null;
-	const { openConsents, activeLinks } = await readSharingState(transaction, userId);
-	if (openConsents.length === 0 || activeLinks.length > 0) return null;
-	return { userId, consent: toRecord(openConsents[0]) };
+/** Every unusable code fails alike, so a response never tells whether the code once existed. */
+function createInvalidCodeProblem() {
+	return new ProblemError('invalidCode', 'The code is unknown or no longer valid.');
 }
 
-/** Marks the code as used and creates its link. Every unusable code fails with the same problem. */
-export async function redeemCode({ pharmacyId, body: { code, customerId }, now }) {
-	const link = await firestore.runTransaction(async (transaction) => {
-		const pharmacyReference = pharmacies.doc(pharmacyId);
+/** Returns the user id of `code`. If it is not valid at `now`, counts a failure and returns `null`. */
+function findCodeOwner(pharmacyId, code, now) {
+	const pharmacyReference = pharmacies.doc(pharmacyId);
+	return firestore.runTransaction(async (transaction) => {
 		const rateLimit = await readRateLimit(transaction, pharmacyReference, 'failedRedemption', now);
 		if (rateLimit.isExceeded) {
 			const { retryAfterSeconds } = rateLimit;
@@ -23,28 +26,34 @@ export async function redeemCode({ pharmacyId, body: { code, customerId }, now }
 			throw new ProblemError('rateLimited', detail, { retryAfterSeconds });
 		}
 
-		const redeemableCode = await findRedeemableCode(transaction, code, now);
-		if (!redeemableCode) {
-			// Throwing here would roll the counter back.
-			rateLimit.recordAttempt();
-			return null;
-		}
+		const { userId, status, expiresAt } = toRecord(
+			await transaction.get(connectionCodes.doc(code)),
+		);
+		if (status === 'pending' && expiresAt > now.getTime()) return userId;
+		// Throwing here would roll the counter back.
+		rateLimit.recordAttempt();
+		return null;
+	}, TRANSACTION_OPTIONS);
+}
 
-		const { userId, consent } = redeemableCode;
+/** Marks the code as used and creates its link. */
+export async function redeemCode({ pharmacyId, body: { code, customerId }, now }) {
+	const userId = await findCodeOwner(pharmacyId, code, now);
+	if (!userId) throw createInvalidCodeProblem();
+
+	return runSharingTransaction(userId, (transaction, { pendingCodes, openConsents: [consent] }) => {
+		// A concurrent request may have used, replaced or revoked the code.
+		if (!pendingCodes.some(({ id }) => id === code)) throw createInvalidCodeProblem();
+
 		const linkReference = pharmacyLinks.doc();
+		const link = { userId, pharmacyId, consentId: consent.id, customerId, status: 'active' };
 		transaction.update(connectionCodes.doc(code), { status: 'used' });
-		transaction.create(linkReference, {
-			userId,
-			pharmacyId,
-			consentId: consent.id,
-			customerId,
-			status: 'active',
-			linkedAt: now,
-			revokedAt: null,
-		});
-		return { linkId: linkReference.id, categories: consent.categories };
+		transaction.create(linkReference, { ...link, linkedAt: now, revokedAt: null });
+		return {
+			...link,
+			linkId: linkReference.id,
+			linkedAt: now.getTime(),
+			categories: consent.get('categories'),
+		};
 	});
-
-	if (!link) throw new ProblemError('invalidCode', 'The code is unknown or no longer valid.');
-	return { ...link, customerId, status: 'active', linkedAt: now.getTime() };
 }

@@ -8,9 +8,9 @@ import * as z from 'zod';
 import { CONSENT_CATEGORIES, CONSENT_VERSION } from '@/constants/consent';
 import { CONNECTION_CODE_LIFETIME_MS, createConnectionCode } from '@/lib/connectionCode';
 
-import { connectionCodes, firestore, toRecord, users } from '../firebase';
+import { connectionCodes, toRecord, users } from '../firebase';
 import { readRateLimit } from '../rateLimit';
-import { readSharingState, revokeSharing } from './state';
+import { revokeSharing, runSharingTransaction } from './state';
 
 const consentSchema = z.object({
 	version: z.literal(CONSENT_VERSION),
@@ -63,8 +63,7 @@ function findCurrentConsent(state) {
  */
 export async function recordConsent(userId, now, data) {
 	const categories = parseConsentCategories(data);
-	return firestore.runTransaction(async (transaction) => {
-		const state = await readSharingState(transaction, userId);
+	return runSharingTransaction(userId, async (transaction, state) => {
 		assertNoDeletionRequest(state);
 		assertNoActiveLink(state);
 		const consent = findCurrentConsent(state);
@@ -92,8 +91,7 @@ export async function recordConsent(userId, now, data) {
  * @returns {Promise<{code: string, expiresAt: number}>}
  */
 export function issueConnectionCode(userId, now) {
-	return firestore.runTransaction(async (transaction) => {
-		const state = await readSharingState(transaction, userId);
+	return runSharingTransaction(userId, async (transaction, state) => {
 		assertNoDeletionRequest(state);
 		assertNoActiveLink(state);
 		if (!findCurrentConsent(state)) {
@@ -119,8 +117,7 @@ export function issueConnectionCode(userId, now) {
 
 /** Revokes the link and the code of `userId` and withdraws the consent that they depend on. */
 export function stopSharing(userId, now) {
-	return firestore.runTransaction(async (transaction) => {
-		const state = await readSharingState(transaction, userId);
+	return runSharingTransaction(userId, (transaction, state) => {
 		assertNoDeletionRequest(state);
 		revokeSharing(transaction, state, now);
 	});

@@ -1,15 +1,14 @@
-// A patient has at most one open consent, one pending code and one active link. Every change to
-// them is a transaction that starts with `readSharingState`, so concurrent changes serialize.
-import { connectionCodes, pharmacyLinks, users } from '../firebase';
+import { FieldValue } from 'firebase-admin/firestore';
 
-/** Reads the snapshots of the open consents, pending codes and active links of `userId`. */
-export async function readSharingState(transaction, userId) {
+import { connectionCodes, firestore, pharmacyLinks, TRANSACTION_OPTIONS, users } from '../firebase';
+
+async function readSharingState(userId) {
 	const userReference = users.doc(userId);
 	const [user, consents, codes, links] = await Promise.all([
-		transaction.get(userReference),
-		transaction.get(userReference.collection('consents').where('withdrawnAt', '==', null)),
-		transaction.get(connectionCodes.where('userId', '==', userId).where('status', '==', 'pending')),
-		transaction.get(pharmacyLinks.where('userId', '==', userId).where('status', '==', 'active')),
+		userReference.get(),
+		userReference.collection('consents').where('withdrawnAt', '==', null).get(),
+		connectionCodes.where('userId', '==', userId).where('status', '==', 'pending').get(),
+		pharmacyLinks.where('userId', '==', userId).where('status', '==', 'active').get(),
 	]);
 	return {
 		isDeletionRequested: Boolean(user.get('deletionRequestedAt')),
@@ -17,6 +16,23 @@ export async function readSharingState(transaction, userId) {
 		pendingCodes: codes.docs,
 		activeLinks: links.docs,
 	};
+}
+
+/**
+ * Runs `action(transaction, state)`, where `state` has the snapshots of the open consents, pending
+ * codes and active links of `userId`. Every change to them goes through here.
+ *
+ * Each transaction reads and writes the patient's lock document, so one patient's changes
+ * serialize. The queries run outside the transaction, so that they lock no shared collection.
+ */
+export function runSharingTransaction(userId, action) {
+	const lockReference = users.doc(userId).collection('locks').doc('sharing');
+	return firestore.runTransaction(async (transaction) => {
+		await transaction.get(lockReference);
+		const result = await action(transaction, await readSharingState(userId));
+		transaction.set(lockReference, { updatedAt: FieldValue.serverTimestamp() });
+		return result;
+	}, TRANSACTION_OPTIONS);
 }
 
 /** Withdraws the consent and revokes the code and the link in `state`. */

@@ -1,0 +1,3 @@
+import { createOpenApiDocument } from '@/schemas/pharmacyApiDocument';
+
+console.log(JSON.stringify(createOpenApiDocument()));
