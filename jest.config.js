@@ -13,6 +13,9 @@ function createPlatformProject(platform) {
 		testMatch: ['**/*.test.jsx', '<rootDir>/device/**/*.test.js'],
 		resolver: '<rootDir>/test/setup/resolver.js',
 		setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
+		// `renderRouter` renders under fake timers. `StatusBar` later passes its fake handle to the real
+		// `clearImmediate`, which corrupts Node's queue and stalls every following test.
+		fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
 		transformIgnorePatterns: [
 			'/node_modules/(?!(react-native|@react-native|expo|@expo|@rn-primitives|@sentry/react-native|@shopify/flash-list|standard-navigation))',
 			'/node_modules/react-native-reanimated/plugin/',
