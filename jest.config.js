@@ -15,7 +15,8 @@ function createPlatformProject(platform) {
 		setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
 		// `renderRouter` renders under fake timers. `StatusBar` later passes its fake handle to the real
 		// `clearImmediate`, which corrupts Node's queue and stalls every following test.
-		fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
+		// A fake interval would never fire, which would freeze `useNow` on the first screen.
+		fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate', 'setInterval', 'clearInterval'] },
 		transformIgnorePatterns: [
 			'/node_modules/(?!(react-native|@react-native|expo|@expo|@rn-primitives|@sentry/react-native|@shopify/flash-list|standard-navigation))',
 			'/node_modules/react-native-reanimated/plugin/',

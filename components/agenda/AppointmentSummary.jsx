@@ -11,10 +11,14 @@ export default function AppointmentSummary({ appointment, now }) {
 
 	return (
 		<>
-			<Text variant="heading">{title}</Text>
-			<Text variant="label">{capitalizeText(formatAppointmentStart(startsAt, now))}</Text>
+			<Text variant="label">{title}</Text>
+			<Text>{capitalizeText(formatAppointmentStart(startsAt, now))}</Text>
 			<Text tone="muted">{[t(`agenda.types.${type}`), place].filter(Boolean).join(' · ')}</Text>
-			{notes ? <Text numberOfLines={3}>{notes}</Text> : null}
+			{notes ? (
+				<Text tone="muted" numberOfLines={3}>
+					{notes}
+				</Text>
+			) : null}
 		</>
 	);
 }
