@@ -9,9 +9,14 @@ import {
 import { getFunctions } from 'firebase/functions';
 
 import { createAuthStorage } from '@/api/authStorage';
-import { awaitResponse } from '@/api/requests';
+import { applyTimeout } from '@/api/requests';
 import { FUNCTIONS_REGION } from '@/constants/firebase';
+import { SECOND_MS } from '@/constants/time';
+import { raceWithAbort } from '@/lib/abort';
 import { createCodedError } from '@/lib/errors';
+import { raceWithTimeout } from '@/lib/timeout';
+
+const CLOSE_TIMEOUT_MS = SECOND_MS;
 
 /** Creates the owner of the Firebase SDK instances, which are initialized on first use. */
 export function createClient({
@@ -22,6 +27,7 @@ export function createClient({
 	onInitialize,
 }) {
 	let sdk = null;
+	let controller = new AbortController();
 
 	function initializeSdk() {
 		const app = initializeApp(firebaseConfig, appName);
@@ -41,8 +47,14 @@ export function createClient({
 		return sdk;
 	}
 
+	/** Settles as the SDK's `request` does, unless `timeoutMs` passes or the client closes first. */
+	function awaitResponse(request, timeoutMs) {
+		return applyTimeout(raceWithAbort(request, controller.signal), timeoutMs);
+	}
+
 	return {
 		getSdk,
+		awaitResponse,
 
 		/** Returns the SDK, or rejects with the code `unauthenticated` unless `userId` is signed in. */
 		async getAuthenticatedSdk(userId) {
@@ -60,7 +72,10 @@ export function createClient({
 			const { app, authStorage } = sdk;
 			sdk = null;
 			authStorage.close();
-			await deleteApp(app);
+			controller.abort();
+			controller = new AbortController();
+			// Firestore stops its work at once, but confirms only after Auth's start-up, which can hang.
+			await raceWithTimeout(deleteApp(app), CLOSE_TIMEOUT_MS);
 		},
 	};
 }

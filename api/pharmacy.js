@@ -10,16 +10,15 @@ import {
 
 import { toRecord } from '@/api/documents';
 import { subscribeToServer } from '@/api/listeners';
-import { awaitResponse } from '@/api/requests';
 
 /**
  * Creates the reads of the documents that only the server writes. Each `subscribeTo...` calls
  * `onChange` with `null` when there is no such document, and returns a function that unsubscribes.
  * `onError` ends the subscription.
  */
-export function createPharmacyApi(client) {
+export function createPharmacyApi({ getSdk, getAuthenticatedSdk, awaitResponse }) {
 	async function listRecords(userId, path, constraints = []) {
-		const { firestore } = await client.getAuthenticatedSdk(userId);
+		const { firestore } = await getAuthenticatedSdk(userId);
 		const listQuery = query(collection(firestore, path), ...constraints);
 		return (await awaitResponse(getDocsFromServer(listQuery))).docs.map(toRecord);
 	}
@@ -27,7 +26,7 @@ export function createPharmacyApi(client) {
 	function subscribeToFirstMatch(path, valueByField, onChange, onError) {
 		const filters = Object.entries(valueByField).map(([field, value]) => where(field, '==', value));
 		return subscribeToServer(
-			query(collection(client.getSdk().firestore, path), ...filters),
+			query(collection(getSdk().firestore, path), ...filters),
 			({ docs }) => onChange(docs.length > 0 ? toRecord(docs[0]) : null),
 			onError,
 		);
@@ -50,7 +49,7 @@ export function createPharmacyApi(client) {
 				return;
 			}
 			unsubscribeFromPharmacy = subscribeToServer(
-				doc(client.getSdk().firestore, 'pharmacies', link.pharmacyId),
+				doc(getSdk().firestore, 'pharmacies', link.pharmacyId),
 				(snapshot) => onChange({ link, pharmacy: snapshot.exists() ? toRecord(snapshot) : null }),
 				handleError,
 			);

@@ -17,7 +17,7 @@ import {
 } from 'firebase/firestore';
 
 import { toDocumentData, toRecord } from '@/api/documents';
-import { awaitResponse, BULK_REQUEST_TIMEOUT_MS } from '@/api/requests';
+import { BULK_REQUEST_TIMEOUT_MS } from '@/api/requests';
 
 /**
  * @typedef {object} Position - A point in the order `(instant, document id)`.
@@ -26,10 +26,10 @@ import { awaitResponse, BULK_REQUEST_TIMEOUT_MS } from '@/api/requests';
  */
 
 /** Creates the Firestore reads and writes of synced records. A `resource` is a table name. */
-export function createRecordsApi(client) {
+export function createRecordsApi({ getAuthenticatedSdk, awaitResponse }) {
 	// A write that timed out stays queued, and a read would return it in place of the server's copy.
 	async function getSettledFirestore(userId) {
-		const { firestore } = await client.getAuthenticatedSdk(userId);
+		const { firestore } = await getAuthenticatedSdk(userId);
 		await awaitResponse(waitForPendingWrites(firestore));
 		return firestore;
 	}
@@ -66,7 +66,7 @@ export function createRecordsApi(client) {
 
 		/** Writes all of `records` or, when the rules reject one, none of them. */
 		async pushBatch({ userId, resource, records }) {
-			const { firestore } = await client.getAuthenticatedSdk(userId);
+			const { firestore } = await getAuthenticatedSdk(userId);
 			const userReference = doc(firestore, 'users', userId);
 			const batch = writeBatch(firestore);
 			for (const { id, ...fields } of records) {
@@ -80,7 +80,7 @@ export function createRecordsApi(client) {
 
 		/** Sets the user's `lastSyncAt` to the server's time, and `timeZone`. Keeps `updatedAt`. */
 		async pushHeartbeat({ userId, timeZone }) {
-			const { firestore } = await client.getAuthenticatedSdk(userId);
+			const { firestore } = await getAuthenticatedSdk(userId);
 			const changes = { timeZone, lastSyncAt: serverTimestamp(), syncedAt: serverTimestamp() };
 			await awaitResponse(updateDoc(doc(firestore, 'users', userId), changes));
 		},

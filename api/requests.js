@@ -20,7 +20,7 @@ const NETWORK_ERROR_CODES = [
  * and after `timeoutMs`, because the SDK leaves some requests pending for as long as it is offline.
  * A request that timed out may still reach the server.
  */
-export async function awaitResponse(request, timeoutMs = REQUEST_TIMEOUT_MS) {
+export async function applyTimeout(request, timeoutMs = REQUEST_TIMEOUT_MS) {
 	try {
 		return await raceWithTimeout(request, timeoutMs, () => {
 			throw createCodedError('offline', `The request timed out after ${timeoutMs} ms.`);

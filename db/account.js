@@ -8,6 +8,16 @@ export function getAccount(db) {
 	return getLocalValue(db, ACCOUNT_KEY);
 }
 
+/**
+ * Returns the account. Without one it empties the database, because a save that committed just
+ * after a sign-out must not pass to the next account.
+ */
+export async function getAccountOrClear(db) {
+	const account = await getAccount(db);
+	if (!account) await deleteAllRows(db);
+	return account;
+}
+
 export function setAccount(db, account) {
 	return setLocalValue(db, ACCOUNT_KEY, account);
 }

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@/constants/time';
-import { getAccount, setAccount } from '@/db/account';
+import { getAccountOrClear, setAccount } from '@/db/account';
 import { countPendingRecords } from '@/db/syncQueue';
 import { updateSyncState } from '@/db/syncState';
 import { assertOnline, createCodedError } from '@/lib/errors';
@@ -64,7 +64,7 @@ export function createSessionService({
 		/** Signs in and restores, or resumes a lost session. Another account cannot resume it. */
 		async signIn(credentials) {
 			assertOnline(network);
-			const storedAccount = await database.read(getAccount);
+			const storedAccount = await database.write(getAccountOrClear);
 			const account = await api.auth.signIn(credentials);
 			if (storedAccount && storedAccount.userId !== account.userId) {
 				await api.auth.signOut();
@@ -79,7 +79,7 @@ export function createSessionService({
 		/** Creates an account. It has nothing to restore, so onboarding needs no further request. */
 		async signUp(credentials) {
 			assertOnline(network);
-			if (await database.read(getAccount)) throw createAccountMismatchError();
+			if (await database.write(getAccountOrClear)) throw createAccountMismatchError();
 			await saveAccount(await api.auth.signUp(credentials), {});
 		},
 

@@ -26,19 +26,22 @@ export async function restoreRecentRecords(run, user) {
 	];
 
 	const pages = user ? [{ resource: 'users', records: [user] }] : [];
+	let recordCount = pages.length;
+	const saveProgress = (db, phase) => updateSyncState(db, { restore: { phase, recordCount } });
+
 	for (const query of queries) {
-		await pullPages(run.server, query, ({ records }) => {
+		await pullPages(run.server, query, async ({ records }) => {
 			pages.push({ resource: query.resource, records });
+			recordCount += records.length;
+			await run.database.write((db) => saveProgress(db, 'recent'));
+			await run.refreshState();
 		});
 	}
 
 	await run.database.write(async (db) => {
-		let recordCount = 0;
-		for (const { resource, records } of pages) {
-			recordCount += (await mergePulledRecords(db, resource, records)).length;
-		}
+		for (const { resource, records } of pages) await mergePulledRecords(db, resource, records);
 		await rewindReconciliation(db, windowStart);
-		await updateSyncState(db, { restore: { phase: 'history', recordCount } });
+		await saveProgress(db, 'history');
 	});
 	run.announceChanges(Object.keys(SYNCED_TABLES));
 	await run.refreshState();
