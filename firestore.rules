@@ -138,7 +138,7 @@ service cloud.firestore {
 							'name', 'ingredient', 'strength', 'doseAmount', 'doseUnit', 'times', 'weekdays',
 							'startDate', 'endDate', 'status', 'notes', 'scheduleEffectiveAt', 'scheduleUpdatedAt',
 							'isAsNeeded', 'intervalDays', 'amountByTime', 'firstDoseAt', 'totalDoseCount',
-							'courseStart', 'courseEnd', 'stockAmount', 'stockCountedAt',
+							'scheduleStart', 'courseStart', 'courseEnd', 'stockAmount', 'stockCountedAt',
 							'userId', 'updatedAt', 'deletedAt', 'syncedAt'
 						])
 						&& isText(data.name, 150)
@@ -159,6 +159,7 @@ service cloud.firestore {
 						&& (data.get('amountByTime', null) == null || isAmountByTime(data.amountByTime))
 						&& isOptionalTimestamp(data.get('firstDoseAt', null))
 						&& isOptionalInteger(data.get('totalDoseCount', null), 1, 5000)
+						&& isOptionalDateTime(data.get('scheduleStart', null))
 						&& isOptionalDateTime(data.get('courseStart', null))
 						&& isOptionalDateTime(data.get('courseEnd', null))
 						&& isOptionalNumber(data.get('stockAmount', null), 0, 100000)

@@ -39,6 +39,7 @@ export function buildMedication(overrides) {
 		amountByTime: null,
 		firstDoseAt: null,
 		totalDoseCount: null,
+		scheduleStart: null,
 		courseStart: null,
 		courseEnd: null,
 		stockAmount: null,

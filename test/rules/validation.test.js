@@ -180,6 +180,7 @@ test('evaluates 500 updates of the largest medication within the expression limi
 		intervalDays: 2,
 		firstDoseAt: new Date(),
 		totalDoseCount: 21,
+		scheduleStart: '2026-01-05 09:00',
 		courseStart: '2026-01-05 14:00',
 		courseEnd: '2026-01-12 06:00',
 		stockAmount: 30,
