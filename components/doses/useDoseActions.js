@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import { HOUR_MS } from '@/constants/time';
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useDoseMutation } from '@/hooks/doses';
-import { formatTime } from '@/lib/format';
+import { formatRelativeDay, formatTime } from '@/lib/format';
 
 /** A tap on a dose further ahead is probably a mistake, and it would cancel the reminder. */
 const MAX_UNCONFIRMED_LEAD_MS = 2 * HOUR_MS;
@@ -38,6 +39,15 @@ export function useDoseActions() {
 	const undoDose = ({ id }) => mutate((doses) => doses.undoDose(id));
 	const openDoseForm = ({ id }) => router.navigate({ pathname: '/forms/dose', params: { id } });
 
+	function getDoseName({ medicationName, scheduledAt }) {
+		const now = clock.getNow();
+		return t(isSameDay(now, scheduledAt) ? 'today.dose.name' : 'today.dose.nameWithDay', {
+			name: medicationName,
+			day: formatRelativeDay(scheduledAt, now),
+			time: formatTime(scheduledAt),
+		});
+	}
+
 	/** Returns the props of the overflow menu of `dose`. */
 	function getMenuProps(dose) {
 		const createAction = (key, icon, action) => ({
@@ -55,10 +65,7 @@ export function useDoseActions() {
 						createAction('undo', 'arrow-undo-outline', undoDose),
 						createAction('correct', 'create-outline', openDoseForm),
 					];
-		return {
-			name: t('today.dose.name', { name: dose.medicationName, time: formatTime(dose.scheduledAt) }),
-			actions,
-		};
+		return { name: getDoseName(dose), actions };
 	}
 
 	return { takeDoses, skipDose, snoozeDose, openDoseForm, getMenuProps };

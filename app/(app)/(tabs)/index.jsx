@@ -1,4 +1,5 @@
 import LostSessionBanner from '@/components/account/LostSessionBanner';
+import RestoreProgressBanner from '@/components/account/RestoreProgressBanner';
 import NextAppointment from '@/components/agenda/NextAppointment';
 import LatestMeasurements from '@/components/measurements/LatestMeasurements';
 import ReminderPermissionBanner from '@/components/reminders/ReminderPermissionBanner';
@@ -14,6 +15,7 @@ export default function TodayScreen() {
 		<Screen>
 			<Text tone="muted">{capitalizeText(formatLongDate(now))}</Text>
 			<LostSessionBanner />
+			<RestoreProgressBanner />
 			<ReminderPermissionBanner />
 			<TodayMedications now={now} />
 			<LatestMeasurements />
