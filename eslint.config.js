@@ -59,7 +59,12 @@ module.exports = defineConfig([
 	{
 		languageOptions: { globals: globals.node },
 		settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
-		rules: { 'no-nested-ternary': 'error', 'prefer-const': 'error' },
+		rules: {
+			// fast-check and Express document access through their default export.
+			'import/no-named-as-default-member': 'off',
+			'no-nested-ternary': 'error',
+			'prefer-const': 'error',
+		},
 	},
 	{
 		ignores: ['**/__tests__/**'],

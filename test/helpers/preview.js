@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { FONT_SIZES } from '@/constants/fontSizes';
-
-export const PREVIEW_URL = 'http://localhost:8081';
+import { PREVIEW_URL } from '@/dev/urls';
 
 /** Imitates the phone's font size setting, which the browser lacks. */
 function buildFontScaleCss(fontScale) {
@@ -26,12 +25,13 @@ export async function openPreview(
 		locale: 'pt-BR',
 		timezoneId: 'America/Sao_Paulo',
 	});
+	page.setDefaultTimeout(90_000);
 	// Without Fast Refresh, a file that is saved meanwhile cannot reload the page.
 	await page.routeWebSocket(/\/(hot|message)$/, () => {});
 	page.on('load', () => page.addStyleTag({ content: buildFontScaleCss(fontScale) }));
 	// The first request builds the bundle.
 	await page.goto(PREVIEW_URL, { timeout: 600_000 });
-	await page.getByRole('button').first().waitFor({ timeout: 120_000 });
+	await page.getByRole('button').first().waitFor();
 	return page;
 }
 
@@ -50,4 +50,25 @@ export async function signUpInPreview(page) {
 /** Navigates `page` to `route` without a reload. */
 export function openRoute(page, route) {
 	return page.evaluate((href) => window.dozelo.router.navigate(href), route);
+}
+
+export function clickButton(page, name) {
+	return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function fillField(page, name, text) {
+	return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** From Welcome, signs in (`Entrar`) or creates an account (`Criar conta`), by `actionName`. */
+export async function submitCredentials(page, actionName, { email, password }) {
+	await clickButton(page, actionName);
+	await fillField(page, 'E-mail', email);
+	await fillField(page, 'Senha', password);
+	await clickButton(page, actionName);
+}
+
+export async function readConnectionCode(page) {
+	const label = await page.getByLabel(/^Código de conexão: /).getAttribute('aria-label');
+	return label.split(': ')[1].replaceAll(', ', '');
 }
