@@ -21,7 +21,7 @@ export const SCHEDULE_FIELDS = [
 
 /** Each group of medication fields merges on its own, by the timestamp that is its key. */
 const FIELDS_BY_VERSION_FIELD = {
-	scheduleUpdatedAt: [...SCHEDULE_FIELDS, 'scheduleEffectiveAt'],
+	scheduleUpdatedAt: [...SCHEDULE_FIELDS, 'scheduleEffectiveAt', 'scheduleStart'],
 	stockCountedAt: ['stockAmount'],
 };
 
