@@ -4,6 +4,7 @@ import { listStockLevels } from '@/db/medications';
 import { firestore } from '@/functions/src/firebase';
 import { calculateAdherence } from '@/lib/adherence';
 import { createFakeClock } from '@/test/fakes/clock';
+import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import { createPharmacySystem } from '@/test/helpers/pharmacySystem';
 import {
 	createFirstPhone,
@@ -16,7 +17,7 @@ import {
 	withholdResponse,
 } from '@/test/helpers/phones';
 
-import { fetchServerRecords, LOSARTANA, matchRequest, READING } from './fixtures';
+import { fetchServerRecords, matchRequest, READING } from './fixtures';
 
 let phoneA;
 let phoneB;
@@ -28,7 +29,7 @@ let readingId;
 beforeEach(async () => {
 	phoneA = await createFirstPhone();
 	clock = phoneA.clock;
-	medicationId = (await phoneA.medications.createMedication({ ...LOSARTANA, stockAmount: 30 })).id;
+	medicationId = (await phoneA.medications.createMedication({ ...LOSARTAN, stockAmount: 30 })).id;
 	morningDoseId = `${medicationId}_20270301_0800`;
 	readingId = (await phoneA.measurements.createMeasurement(READING)).id;
 	await syncPhones(phoneA);

@@ -17,16 +17,6 @@ export const APPOINTMENT = {
 	startsAt: Date.parse('2027-06-01T12:00:00Z'),
 };
 
-export const LOSARTANA = {
-	name: 'Losartana',
-	strength: '50 mg',
-	doseAmount: 1,
-	doseUnit: 'comprimido',
-	times: ['08:00', '20:00'],
-	weekdays: 'all',
-	startDate: '2027-02-01',
-};
-
 /** Stores `count` pending readings, with ids from `reading-0`, in one statement. */
 export async function insertReadings({ database, clock }, count) {
 	const rows = Array.from({ length: count }, (_, index) => ({

@@ -2,6 +2,7 @@
 import { firestore } from '@/functions/src/firebase';
 import { getPositionAt } from '@/lib/pullCursor';
 import { createEmulatorApi } from '@/test/helpers/emulatorApi';
+import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import {
 	createFirstPhone,
 	listRecords,
@@ -10,7 +11,7 @@ import {
 	syncPhones,
 } from '@/test/helpers/phones';
 
-import { fetchServerRecords, LOSARTANA, READING, waitForState } from './fixtures';
+import { fetchServerRecords, READING, waitForState } from './fixtures';
 import { startTcpProxy } from './tcpProxy';
 
 const AUTH_TIMEOUT_MS = 30_000;
@@ -25,7 +26,7 @@ beforeEach(async () => {
 	const ports = Object.fromEntries(emulatorNames.map((name, index) => [name, proxies[index].port]));
 
 	phone = await createFirstPhone();
-	await phone.medications.createMedication(LOSARTANA);
+	await phone.medications.createMedication(LOSARTAN);
 	phone = await restartPhone(phone, {
 		api: createEmulatorApi({ database: phone.database, ports }),
 	});

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/constants/time';
 import { firestore } from '@/functions/src/firebase';
 import { calculateAdherence } from '@/lib/adherence';
+import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import {
 	createFirstPhone,
 	createPhone,
@@ -13,14 +14,14 @@ import {
 	withholdResponse,
 } from '@/test/helpers/phones';
 
-import { APPOINTMENT, getUserReference, insertReadings, LOSARTANA, matchRequest } from './fixtures';
+import { APPOINTMENT, getUserReference, insertReadings, matchRequest } from './fixtures';
 
 let oldPhone;
 let takenDoseId;
 
 beforeEach(async () => {
 	oldPhone = await createFirstPhone();
-	const { id } = await oldPhone.medications.createMedication(LOSARTANA);
+	const { id } = await oldPhone.medications.createMedication(LOSARTAN);
 	await oldPhone.appointments.createAppointment(APPOINTMENT);
 	await insertReadings(oldPhone, 3);
 	oldPhone.clock.setTime('2027-03-31 08:00');

@@ -3,6 +3,7 @@ import * as tables from '@/db/tables';
 import { getUser } from '@/db/users';
 import { firestore } from '@/functions/src/firebase';
 import { createCodedError } from '@/lib/errors';
+import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import {
 	createCredentials,
 	createFirstPhone,
@@ -20,7 +21,6 @@ import {
 	fetchServerRecords,
 	fetchServerUser,
 	getUserReference,
-	LOSARTANA,
 	matchRequest,
 	READING,
 } from './fixtures';
@@ -33,7 +33,7 @@ const getStatus = (phone) => phone.session.getState().status;
 /** Returns a phone with a synced medication, its reminders and one pending reading. */
 async function createPhoneInUse() {
 	const phone = await createFirstPhone();
-	await phone.medications.createMedication(LOSARTANA);
+	await phone.medications.createMedication(LOSARTAN);
 	await phone.reminders.refreshReminders();
 	await syncPhones(phone);
 	await phone.measurements.createMeasurement(READING);

@@ -8,6 +8,7 @@ import { MAX_RETRY_DELAY_MS } from '@/lib/backoff';
 import { createCodedError } from '@/lib/errors';
 import { PULL_OVERLAP_MS } from '@/lib/pullCursor';
 import { PAGE_SIZE } from '@/services/sync/pull';
+import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import {
 	countDocumentReads,
 	createFirstPhone,
@@ -24,7 +25,6 @@ import {
 	fetchServerUser,
 	getUserReference,
 	insertReadings,
-	LOSARTANA,
 	matchRequest,
 	READING,
 	waitForState,
@@ -84,7 +84,7 @@ describe('upload', () => {
 
 	test('generated doses do not count as pending records', async () => {
 		phone.network.setOnline(false);
-		const { id } = await phone.medications.createMedication(LOSARTANA);
+		const { id } = await phone.medications.createMedication(LOSARTAN);
 		await phone.doses.recordDoses([`${id}_20270301_0800`], 'taken');
 		await phone.sync.syncNow();
 
@@ -211,7 +211,7 @@ describe('a record that the rules reject', () => {
 
 	test('holds lastSyncAt back when it is a dose', async () => {
 		const { lastSyncAt } = await fetchServerUser(phone);
-		const { id } = await phone.medications.createMedication(LOSARTANA);
+		const { id } = await phone.medications.createMedication(LOSARTAN);
 		await syncInvalidChange(doseEvents, `${id}_20270301_0800`, { status: 'invalid' });
 
 		expect(await fetchServerUser(phone)).toMatchObject({ lastSyncAt });
@@ -267,7 +267,7 @@ describe('pull', () => {
 	});
 
 	test("announces no change for the phone's own uploads", async () => {
-		await phone.medications.createMedication({ ...LOSARTANA, amountByTime: { '20:00': 2 } });
+		await phone.medications.createMedication({ ...LOSARTAN, amountByTime: { '20:00': 2 } });
 		await syncPhones(phone);
 		const listener = jest.fn();
 		phone.events.on('recordsChanged', listener);

@@ -2,9 +2,10 @@
 // record, and `value`, which makes its content distinct. It returns `[resource, id]`, or nothing
 // when the phone has no record to change.
 import { toDateString } from '@/lib/dates';
+import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import { listRecords } from '@/test/helpers/phones';
 
-import { APPOINTMENT, LOSARTANA, READING } from '../fixtures';
+import { APPOINTMENT, READING } from '../fixtures';
 
 const listScheduleKinds = (now) => [
 	{ stockAmount: 30 },
@@ -60,7 +61,7 @@ export const WRITES = {
 	async createMedication({ medications, clock }, { value }) {
 		const kinds = listScheduleKinds(clock.getNow());
 		const { id } = await medications.createMedication({
-			...LOSARTANA,
+			...LOSARTAN,
 			startDate: toDateString(clock.getNow()),
 			...kinds[value % kinds.length],
 		});
