@@ -94,9 +94,28 @@ export async function upsertGeneratedDoses(db, doses, changeDate) {
 }
 
 /**
- * Restores the doses from `now` to `scheduleEffectiveAt` that the pause of `medication` cancelled.
- * They belong to the schedule before a change that waits for tomorrow, so nothing regenerates them.
+ * Cancels the pending doses from `now` to the `scheduleEffectiveAt` of the paused `medication`. They
+ * belong to an earlier schedule, so reconciliation can neither cancel nor regenerate them.
  */
+export async function cancelPausedDoses(db, medication, now) {
+	await db
+		.update(doseEvents)
+		.set({
+			deletedAt: medication.scheduleUpdatedAt,
+			snoozedUntil: null,
+			...getUpdateSyncValues(doseEvents, now),
+		})
+		.where(
+			and(
+				isNotDeleted,
+				matchMedication(medication.id),
+				matchRange(now.getTime(), medication.scheduleEffectiveAt),
+				eq(doseEvents.status, 'pending'),
+			),
+		);
+}
+
+/** Reverses `cancelPausedDoses` for the doses that are still ahead. */
 export async function restorePausedDoses(db, medication, now) {
 	await db
 		.update(doseEvents)

@@ -1,10 +1,13 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { takeFirst } from '@/lib/iterables';
+import { isDoseCancelled } from '@/lib/reconciliation';
 import {
 	addCourseBounds,
 	calculateCourseBounds,
 	getDoseDateTime,
-	iterateDoses,
+	isDosePending,
+	iterateDateTimes,
+	iteratePendingDoses,
 	toDateTime,
 } from '@/lib/schedule';
 
@@ -16,62 +19,61 @@ function isSameCourse(previous, next) {
 	return hasStarted && Math.abs(next.firstDoseAt - previous.firstDoseAt) < DAY_MS;
 }
 
-/** Yields the doses from `startAt` as if `medication` were active, except those recorded early. */
-function* iterateUnrecordedDoses({ medication, doses }, startAt, now) {
-	const recordedDoses = doses.filter((dose) => dose.status !== 'pending');
-	const recordedIds = new Set(recordedDoses.map((dose) => dose.id));
-	for (const dose of iterateDoses({ ...medication, status: 'active' }, startAt, now)) {
-		if (!recordedIds.has(dose.id)) yield dose;
+/** Yields each `dateTime` since the schedule of `medication` began, except those of `doses`. */
+function* iterateOtherDateTimes(medication, doses, now) {
+	const excludedDateTimes = new Set(doses.map(getDoseDateTime));
+	const scheduleStart = medication.scheduleStart ?? toDateTime(medication.scheduleEffectiveAt, now);
+	for (const dateTime of iterateDateTimes({ ...medication, scheduleStart }, scheduleStart)) {
+		if (!excludedDateTimes.has(dateTime)) yield dateTime;
 	}
 }
 
-/** Counts the doses of an earlier schedule that are still ahead while a change waits. */
-function countDosesBeforeChange({ medication, doses }, now) {
-	if (medication.status === 'paused') return 0;
-	return doses.filter(
-		({ status, scheduledAt }) =>
-			status === 'pending' &&
-			scheduledAt >= now.getTime() &&
-			scheduledAt < medication.scheduleEffectiveAt,
-	).length;
+function countRemainingDoses(medication, doses, now) {
+	const remaining =
+		medication.status === 'paused'
+			? iterateOtherDateTimes(medication, doses, now)
+			: iteratePendingDoses(medication, doses, now.getTime(), now);
+	return [...remaining].length;
 }
 
-function countRemainingDoses(state, now) {
-	const { status, scheduleEffectiveAt } = state.medication;
-	const startAt = status === 'paused' ? scheduleEffectiveAt : now.getTime();
-	const scheduledDoses = [...iterateUnrecordedDoses(state, startAt, now)];
-	return countDosesBeforeChange(state, now) + scheduledDoses.length;
+/** Returns the `dateTime` at which `remainingCount` more doses of `medication` end. */
+function findCourseEnd(medication, doses, remainingCount, now) {
+	const { scheduleEffectiveAt, scheduleStart } = medication;
+	const isInNewSchedule = (dose) =>
+		isDosePending(dose) &&
+		dose.scheduledAt >= scheduleEffectiveAt &&
+		getDoseDateTime(dose) >= scheduleStart;
+	const earlierDoses = doses.filter((dose) => !isInNewSchedule(dose));
+	// While a change waits for tomorrow, some of the remaining doses keep their old times.
+	const keptDoses = earlierDoses.filter(
+		(dose) =>
+			isDosePending(dose) &&
+			dose.scheduledAt >= now.getTime() &&
+			!isDoseCancelled(medication, dose),
+	);
+
+	const dateTimes = iterateOtherDateTimes(medication, earlierDoses, now);
+	const lastDateTime = takeFirst(dateTimes, remainingCount - keptDoses.length).at(-1);
+	return lastDateTime ?? toDateTime(scheduleEffectiveAt - MINUTE_MS, now);
 }
 
 /**
  * Returns `courseStart` and `courseEnd` after a schedule change, such that the course keeps its
  * number of doses: what remained before an edit or a pause is spread over the new schedule.
  *
- * @param {{medication: object, doses: object[]}} previous - The medication and its current stored
- *   doses before the change.
+ * @param {{medication: object, doses: object[]}} previous - The medication before the change, and
+ *   its stored doses since its schedule began.
  * @param {{medication: object, doses: object[]}} next - The same after the change.
  */
 export function recalculateCourseBounds(previous, next, now) {
-	const { medication } = next;
-	if (!isSameCourse(previous.medication, medication)) return calculateCourseBounds(medication, now);
+	const before = addCourseBounds(previous.medication, now);
+	const after = next.medication;
+	if (!isSameCourse(before, after)) return calculateCourseBounds(after, now);
 
-	const courseStart =
-		medication.firstDoseAt === previous.medication.firstDoseAt
-			? addCourseBounds(previous.medication, now).courseStart
-			: toDateTime(medication.firstDoseAt, now);
-	const addedCount = medication.totalDoseCount - previous.medication.totalDoseCount;
-	const doseCount =
-		countRemainingDoses(previous, now) + addedCount - countDosesBeforeChange(next, now);
-
-	const unbounded = { ...medication, totalDoseCount: null, courseEnd: null };
-	const doses = iterateUnrecordedDoses(
-		{ ...next, medication: unbounded },
-		medication.firstDoseAt,
-		now,
-	);
-	const lastDose = takeFirst(doses, doseCount).at(-1);
-	const courseEnd = lastDose
-		? getDoseDateTime(lastDose)
-		: toDateTime(medication.scheduleEffectiveAt - MINUTE_MS, now);
-	return { courseStart, courseEnd };
+	const hasSameStart = after.firstDoseAt === before.firstDoseAt;
+	const courseStart = hasSameStart ? before.courseStart : toDateTime(after.firstDoseAt, now);
+	const addedCount = after.totalDoseCount - before.totalDoseCount;
+	const remainingCount = countRemainingDoses(before, previous.doses, now) + addedCount;
+	const unbounded = { ...after, courseStart, courseEnd: null };
+	return { courseStart, courseEnd: findCourseEnd(unbounded, next.doses, remainingCount, now) };
 }

@@ -9,23 +9,20 @@ import {
 	getDoseDateTime,
 	isDosePending,
 	isInSchedule,
-	isMedicationStopped,
 } from '@/lib/schedule';
 
 /** Doses are stored for today and for this many days after it. */
 const GENERATED_DAY_COUNT = 7;
 
-/**
- * Returns when a paused or deleted `medication` stopped. A pause applies at once, even if
- * `scheduleEffectiveAt` is tomorrow or the clock of the phone that paused it was ahead.
- */
-function getStoppedAt({ status, scheduleEffectiveAt, scheduleUpdatedAt, deletedAt }, now) {
+/** A pause applies at once, even if its `scheduleEffectiveAt` is that of a change for tomorrow. */
+function getStoppedAt({ status, scheduleEffectiveAt, scheduleUpdatedAt, deletedAt }) {
 	const pausedAt = status === 'paused' ? Math.min(scheduleEffectiveAt, scheduleUpdatedAt) : null;
-	return Math.min(now.getTime(), pausedAt ?? Infinity, deletedAt ?? Infinity);
+	return Math.min(pausedAt ?? Infinity, deletedAt ?? Infinity);
 }
 
-function isDoseCancelled(medication, dose, now) {
-	if (isMedicationStopped(medication)) return dose.scheduledAt >= getStoppedAt(medication, now);
+/** Returns whether the schedule or status of `medication` cancels its stored, pending `dose`. */
+export function isDoseCancelled(medication, dose) {
+	if (dose.scheduledAt >= getStoppedAt(medication)) return true;
 	if (dose.scheduledAt < medication.scheduleEffectiveAt) return false;
 	return !isInSchedule(medication, getDoseDateTime(dose));
 }
@@ -33,7 +30,7 @@ function isDoseCancelled(medication, dose, now) {
 /** Returns the values that the pending `dose` must have under the schedule of `medication`. */
 function getExpectedValues(medication, dose, now) {
 	// `deletedAt` identifies the change that cancelled the dose, so that a resume can find it.
-	if (isDoseCancelled(medication, dose, now)) {
+	if (isDoseCancelled(medication, dose)) {
 		return { deletedAt: medication.scheduleUpdatedAt, snoozedUntil: null };
 	}
 	if (getDoseStatus(dose, now) === 'missed') return {};
@@ -57,22 +54,10 @@ function listUpdates(medication, storedDoses, now) {
 
 function listMissingDoses(medication, storedDoses, startAt, now) {
 	const storedIds = new Set(storedDoses.map((dose) => dose.id));
-	const lastDose = storedDoses.findLast(
-		(dose) =>
-			dose.scheduledAt >= medication.scheduleEffectiveAt && !isDoseCancelled(medication, dose, now),
-	);
+	const horizonAt = startOfDay(addDays(now, GENERATED_DAY_COUNT + 1)).getTime();
 	// Stored doses never have a gap, also where a clock that was ahead generated further days.
-	const endAt = Math.max(
-		startOfDay(addDays(now, GENERATED_DAY_COUNT + 1)).getTime(),
-		lastDose?.scheduledAt ?? 0,
-	);
-	// The past grows only after its last dose. Otherwise, travel to the west could move a time that
-	// preceded `scheduleEffectiveAt` after it, and invent a missed dose.
-	const canInsert = (dose) =>
-		dose.scheduledAt >= now.getTime() || !lastDose || dose.id > lastDose.id;
-	return generateDoses(medication, startAt, endAt, now).filter(
-		(dose) => !storedIds.has(dose.id) && canInsert(dose),
-	);
+	const endAt = Math.max(horizonAt, storedDoses.at(-1)?.scheduledAt ?? 0);
+	return generateDoses(medication, startAt, endAt, now).filter((dose) => !storedIds.has(dose.id));
 }
 
 /**

@@ -1,7 +1,7 @@
 // A `dateTime` is a wall-clock time, `yyyy-MM-dd HH:mm`. It identifies a dose in every time zone.
 import { constructFrom } from 'date-fns/constructFrom';
 
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { parseLocalDateTime, toDateString, toTimeString } from '@/lib/dates';
 import { isDeepEqual } from '@/lib/equality';
 import { takeFirst, takeWhile } from '@/lib/iterables';
@@ -14,6 +14,12 @@ export const TIME_ZONE_MARGIN_MS = 2 * DAY_MS;
 export function toDateTime(instant, now) {
 	const date = constructFrom(now, instant);
 	return `${toDateString(date)} ${toTimeString(date)}`;
+}
+
+/** Returns the medication fields that make a schedule apply from `instant`. */
+export function getScheduleStartValues(instant, now) {
+	const nextMinute = Math.ceil(instant / MINUTE_MS) * MINUTE_MS;
+	return { scheduleEffectiveAt: instant, scheduleStart: toDateTime(nextMinute, now) };
 }
 
 /** Returns the `dateTime` in the id of a scheduled `dose`. */
@@ -66,12 +72,16 @@ export function isInSchedule(medication, dateTime) {
 	return isDoseDay(medication, dateString);
 }
 
-/** Yields each `dateTime` in the schedule of `medication`, from the day of `fromDateTime`. */
-function* iterateDateTimes(medication, fromDateTime) {
+/**
+ * Yields each `dateTime` in the schedule of `medication`, from the day of `fromDateTime`. None
+ * precedes `scheduleStart`, although travel to the west moves one after `scheduleEffectiveAt`.
+ */
+export function* iterateDateTimes(medication, fromDateTime) {
 	const { isAsNeeded, times, weekdays, intervalDays, startDate, endDate, courseEnd } = medication;
 	const hasDoseDays = intervalDays || weekdays === 'all' || weekdays.length > 0;
 	if (isAsNeeded || times.length === 0 || !hasDoseDays) return;
 
+	const scheduleStart = medication.scheduleStart ?? startDate;
 	const lastDate = courseEnd ? courseEnd.split(' ')[0] : endDate;
 	const firstDay = Math.max(Date.parse(startDate), Date.parse(fromDateTime.split(' ')[0]));
 	const lastDay = lastDate ? Date.parse(lastDate) : Infinity;
@@ -79,7 +89,7 @@ function* iterateDateTimes(medication, fromDateTime) {
 		const [dateString] = new Date(day).toISOString().split('T');
 		yield* times
 			.map((time) => `${dateString} ${time}`)
-			.filter((dateTime) => isInSchedule(medication, dateTime));
+			.filter((dateTime) => dateTime >= scheduleStart && isInSchedule(medication, dateTime));
 	}
 }
 
@@ -90,7 +100,8 @@ function* iterateDateTimes(medication, fromDateTime) {
 export function calculateCourseBounds(medication, now) {
 	if (!medication.totalDoseCount) return { courseStart: null, courseEnd: null };
 	const courseStart = toDateTime(medication.firstDoseAt, now);
-	const dateTimes = iterateDateTimes({ ...medication, courseStart, courseEnd: null }, courseStart);
+	const course = { ...medication, courseStart, courseEnd: null, scheduleStart: null };
+	const dateTimes = iterateDateTimes(course, courseStart);
 	const courseEnd = takeFirst(dateTimes, medication.totalDoseCount).at(-1) ?? courseStart;
 	return { courseStart, courseEnd };
 }

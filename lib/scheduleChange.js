@@ -1,7 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { generateDoses, getNextDose, hasScheduleChanged } from '@/lib/schedule';
+import {
+	generateDoses,
+	getNextDose,
+	getScheduleStartValues,
+	hasScheduleChanged,
+} from '@/lib/schedule';
 
 const serializeDoses = (doses) =>
 	doses.map(({ id, doseAmount, doseUnit }) => `${id} ${doseAmount} ${doseUnit}`).join();
@@ -18,7 +23,12 @@ export function previewScheduleChange(medication, schedule, storedDoses, now) {
 
 	const startAt = now.getTime();
 	const tomorrow = startOfDay(addDays(now, 1));
-	const changed = { ...medication, ...schedule, scheduleEffectiveAt: startAt, courseEnd: null };
+	const changed = {
+		...medication,
+		...schedule,
+		...getScheduleStartValues(startAt, now),
+		courseEnd: null,
+	};
 	const remainingDoses = storedDoses.filter(
 		({ medicationId, scheduledAt }) =>
 			medicationId === medication.id && scheduledAt >= startAt && scheduledAt < tomorrow.getTime(),

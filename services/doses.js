@@ -1,6 +1,6 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 
-import { MINUTE_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { findDoses } from '@/db/doses';
 import { requireMedication } from '@/db/medications';
 import { findRecord, insertRecord, updateRecord } from '@/db/records';
@@ -10,6 +10,8 @@ import { getDoseDetails, isDosePending } from '@/lib/schedule';
 import { reconcileStoredDoses } from '@/services/reconciliation';
 
 const SNOOZE_MS = 10 * MINUTE_MS;
+/** A reminder for an older dose, snoozed from a stale notification, would invite a double dose. */
+const MAX_SNOOZE_AGE_MS = DAY_MS;
 
 /** Exceeds the previous value even when the clock is behind, so that the action wins a merge. */
 const getNextRecordedAt = (dose, now) => Math.max(now.getTime(), dose.recordedAt + 1);
@@ -91,7 +93,8 @@ export function createDoseService({ database, clock, generateId, events }) {
 		 */
 		snoozeDoses: (doseIds) =>
 			updateDoses(doseIds, (dose, now) => {
-				if (!isDosePending(dose)) return null;
+				if (!isDosePending(dose) || dose.scheduledAt < now.getTime() - MAX_SNOOZE_AGE_MS)
+					return null;
 				const snoozedUntil = Math.max(startOfMinute(now).getTime(), dose.scheduledAt) + SNOOZE_MS;
 				return snoozedUntil === dose.snoozedUntil ? null : { snoozedUntil };
 			}),

@@ -1,13 +1,23 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { listCurrentDoses, restorePausedDoses, rewindReconciliation } from '@/db/doses';
+import {
+	cancelPausedDoses,
+	listMedicationDosesBetween,
+	restorePausedDoses,
+	rewindReconciliation,
+} from '@/db/doses';
 import { requireMedication } from '@/db/medications';
 import { insertRecord, updateRecord } from '@/db/records';
 import { medications } from '@/db/tables';
 import { getMissedCutoff } from '@/lib/adherence';
 import { recalculateCourseBounds } from '@/lib/course';
-import { calculateCourseBounds, hasScheduleChanged } from '@/lib/schedule';
+import {
+	calculateCourseBounds,
+	getScheduleStartValues,
+	hasScheduleChanged,
+	TIME_ZONE_MARGIN_MS,
+} from '@/lib/schedule';
 import { reconcileStoredDoses } from '@/services/reconciliation';
 
 /** Drops the `undefined` entries of `values` and sorts its `times`. */
@@ -29,21 +39,24 @@ function getStockChanges(medication, stockAmount, now) {
 	return { stockAmount, stockCountedAt };
 }
 
-async function getScheduleState(db, medication, now) {
-	const doses = await listCurrentDoses(db, now);
-	return { medication, doses: doses.filter((dose) => dose.medicationId === medication.id) };
+async function getCourseState(db, medication, now) {
+	const { id, totalDoseCount, scheduleEffectiveAt } = medication;
+	if (!totalDoseCount) return { medication, doses: [] };
+	const startAt = Math.min(scheduleEffectiveAt, now.getTime()) - TIME_ZONE_MARGIN_MS;
+	const doses = await listMedicationDosesBetween(db, id, startAt, Number.MAX_SAFE_INTEGER);
+	return { medication, doses };
 }
 
-/** Returns `changes`, which hold `scheduleEffectiveAt`, with the fields that derive from them. */
+/** Returns the schedule `changes` with the fields that derive from them. */
 async function prepareScheduleChange(db, medication, changes, now) {
-	const previous = await getScheduleState(db, medication, now);
+	const scheduleUpdatedAt = Math.max(now.getTime(), medication.scheduleUpdatedAt + 1);
+	const changedMedication = { ...medication, ...changes, scheduleUpdatedAt };
+
+	const previous = await getCourseState(db, medication, now);
+	if (changes.status === 'paused') await cancelPausedDoses(db, changedMedication, now);
 	if (changes.status === 'active') await restorePausedDoses(db, medication, now);
-	const next = await getScheduleState(db, { ...medication, ...changes }, now);
-	return {
-		...changes,
-		...recalculateCourseBounds(previous, next, now),
-		scheduleUpdatedAt: Math.max(now.getTime(), medication.scheduleUpdatedAt + 1),
-	};
+	const next = await getCourseState(db, changedMedication, now);
+	return { ...changes, ...recalculateCourseBounds(previous, next, now), scheduleUpdatedAt };
 }
 
 export function createMedicationService({ database, clock, generateId, events }) {
@@ -74,8 +87,9 @@ export function createMedicationService({ database, clock, generateId, events })
 		return editMedication(id, (db, medication, now) => {
 			if (medication.status === status) return {};
 			// A change that waits for tomorrow keeps waiting, or today would get both schedules.
-			const scheduleEffectiveAt = Math.max(now.getTime(), medication.scheduleEffectiveAt);
-			return prepareScheduleChange(db, medication, { status, scheduleEffectiveAt }, now);
+			const isWaiting = medication.scheduleEffectiveAt > now.getTime();
+			const startValues = isWaiting ? {} : getScheduleStartValues(now.getTime(), now);
+			return prepareScheduleChange(db, medication, { status, ...startValues }, now);
 		});
 	}
 
@@ -89,7 +103,7 @@ export function createMedicationService({ database, clock, generateId, events })
 					...calculateCourseBounds(values, now),
 					id: generateId(),
 					status: 'active',
-					scheduleEffectiveAt: getInitialEffectiveAt(values, now),
+					...getScheduleStartValues(getInitialEffectiveAt(values, now), now),
 					scheduleUpdatedAt: now.getTime(),
 					stockCountedAt: values.stockAmount === null ? null : now.getTime(),
 				};
@@ -111,8 +125,8 @@ export function createMedicationService({ database, clock, generateId, events })
 				if (!hasScheduleChanged(medication, values)) return changes;
 
 				const effectiveDate = startsTomorrow ? startOfDay(addDays(now, 1)) : now;
-				const scheduleEffectiveAt = effectiveDate.getTime();
-				return prepareScheduleChange(db, medication, { ...changes, scheduleEffectiveAt }, now);
+				const startValues = getScheduleStartValues(effectiveDate.getTime(), now);
+				return prepareScheduleChange(db, medication, { ...changes, ...startValues }, now);
 			}),
 
 		pauseMedication: (id) => setStatus(id, 'paused'),

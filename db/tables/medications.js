@@ -22,6 +22,8 @@ export const medications = sqliteTable(
 		notes: text(),
 		/** The instant from which the current times, days, amounts and status apply. */
 		scheduleEffectiveAt: integer().notNull(),
+		/** `scheduleEffectiveAt` as a wall-clock `yyyy-MM-dd HH:mm`, which travel does not move. */
+		scheduleStart: text(),
 		/** Orders schedule changes in a merge. Unlike `scheduleEffectiveAt`, it only increases. */
 		scheduleUpdatedAt: integer().notNull(),
 		isAsNeeded: defineBooleanColumn(),
