@@ -39,9 +39,9 @@ function loadProducts() {
 	return entries.flatMap(indexEntry).sort(compareByPopularity);
 }
 
-function getMatchRank({ nameText, baseNameText }, queryText, queryWords) {
+function getMatchRank({ nameText, baseNameText }, { queryText, nameQuery, queryWords }) {
 	if (nameText === queryText || baseNameText === queryText) return 0;
-	if (nameText.startsWith(queryText) || baseNameText.startsWith(queryText)) return 1;
+	if (nameText.startsWith(nameQuery) || baseNameText.startsWith(nameQuery)) return 1;
 	return queryWords.every((word) => nameText.includes(word)) ? 2 : 3;
 }
 
@@ -63,7 +63,10 @@ export function searchCatalog(query) {
 	products ??= loadProducts();
 	return products
 		.filter(({ fullText }) => queryWords.every((word) => fullText.includes(word)))
-		.map((product) => ({ product, rank: getMatchRank(product, queryText, queryWords) }))
+		.map((product) => ({
+			product,
+			rank: getMatchRank(product, { queryText, nameQuery, queryWords }),
+		}))
 		.sort((a, b) => a.rank - b.rank)
 		.slice(0, MAX_RESULT_COUNT)
 		.map(({ product }) => ({ name: product.name, ingredient: product.ingredient }));

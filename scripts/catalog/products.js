@@ -31,10 +31,12 @@ const findColumnIndexes = (record) =>
 export function parsePresentations(csv, delimiter) {
 	const rows = parse(csv, {
 		delimiter,
+		record_delimiter: ['\r\n', '\n', '\r'],
 		bom: true,
 		info: true,
-		trim: true,
+		ltrim: true,
 		relax_column_count: true,
+		relax_quotes: true,
 		skip_records_with_empty_values: true,
 	});
 	const headerIndex = rows.findIndex(({ record }) => !findColumnIndexes(record).includes(-1));
