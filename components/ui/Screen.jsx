@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ScreenFooter from '@/components/ui/ScreenFooter';
 import { useContentPadding } from '@/components/ui/useContentPadding';
 
 const KEYBOARD_CLEARANCE = 48;
@@ -11,7 +12,7 @@ const KEYBOARD_CLEARANCE = 48;
  * A scrolling screen. `title` sets the header of a stack screen; a tab has its title already.
  * With `hasHeader={false}`, the content starts below the status bar instead.
  */
-export default function Screen({ title, hasHeader = true, addButton, children }) {
+export default function Screen({ title, hasHeader = true, addButton, footer, children }) {
 	const insets = useSafeAreaInsets();
 	const contentPadding = useContentPadding(Boolean(addButton));
 
@@ -28,6 +29,7 @@ export default function Screen({ title, hasHeader = true, addButton, children })
 				</View>
 			</KeyboardAwareScrollView>
 			{addButton}
+			{footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
 		</View>
 	);
 }

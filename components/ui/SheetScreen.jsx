@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from '@/components/ui/IconButton';
+import ScreenFooter from '@/components/ui/ScreenFooter';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 /** Keeps the focused field and its error above the keyboard and the footer. */
@@ -47,12 +48,7 @@ export default function SheetScreen({ title, footer, children }) {
 			</KeyboardAwareScrollView>
 			{footer ? (
 				<KeyboardStickyView offset={{ opened: insets.bottom }}>
-					<View
-						className="gap-2 border-t border-separator bg-background px-4 pt-2.5"
-						style={{ paddingBottom: 10 + insets.bottom }}
-					>
-						{footer}
-					</View>
+					<ScreenFooter>{footer}</ScreenFooter>
 				</KeyboardStickyView>
 			) : null}
 		</View>
