@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import ChartDrawing from '@/components/charts/ChartDrawing';
 import Text from '@/components/ui/Text';
-import { buildChartGeometry, findNearestPoint } from '@/lib/chart/geometry';
+import { buildChartGeometry } from '@/lib/chart/geometry';
 import { summarizeField } from '@/lib/measurementStatistics';
 
 const BASE_FONT_SIZE = 13;
@@ -12,11 +12,13 @@ const BASE_HEIGHT = 160;
 /** Larger axis labels would leave no width for the data. */
 const MAX_FONT_SCALE = 1.4;
 
-/** The chart of one result of `buildChartSeries`. A tap passes the nearest id to `onSelect`. */
-export default function MeasurementChart({ series, period, now, selectedId, onSelect }) {
+/** The chart of one result of `buildChartSeries`. A tap shows `renderSelection(measurement)` below. */
+export default function MeasurementChart({ series, period, now, renderSelection }) {
 	const { t } = useTranslation();
 	const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 	const [width, setWidth] = useState(0);
+	const [selectedId, setSelectedId] = useState(null);
+	const selected = series.measurements.find(({ id }) => id === selectedId);
 
 	const size = { width, height: BASE_HEIGHT * scale, fontSize: BASE_FONT_SIZE * scale };
 	const geometry = width > 0 ? buildChartGeometry(series, { ...size, period, now }) : null;
@@ -29,10 +31,6 @@ export default function MeasurementChart({ series, period, now, selectedId, onSe
 		last: series.measurements.at(-1)[series.field],
 	});
 
-	function selectNearestPoint({ nativeEvent }) {
-		onSelect(findNearestPoint(geometry.points, nativeEvent.locationX, nativeEvent.locationY).id);
-	}
-
 	return (
 		<View className="gap-1">
 			<Text variant="label">{title}</Text>
@@ -42,11 +40,17 @@ export default function MeasurementChart({ series, period, now, selectedId, onSe
 				aria-label={summary}
 				style={{ height: size.height }}
 				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-				onStartShouldSetResponder={() => geometry !== null}
-				onResponderRelease={selectNearestPoint}
 			>
-				{geometry && <ChartDrawing geometry={geometry} selectedId={selectedId} {...size} />}
+				{geometry && (
+					<ChartDrawing
+						geometry={geometry}
+						selectedId={selectedId}
+						onSelect={setSelectedId}
+						{...size}
+					/>
+				)}
 			</View>
+			{selected && renderSelection(selected)}
 			{geometry && geometry.lineMode !== 'readings' && (
 				<Text variant="caption" tone="muted">
 					{t(`measurements.trend.lineModes.${geometry.lineMode}`)}

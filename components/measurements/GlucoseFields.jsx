@@ -15,6 +15,7 @@ export default function GlucoseFields({ hasAutoFocus }) {
 		<>
 			<NumberField
 				name="glucoseMgDl"
+				hint={t('measurements.form.meterLimitHint')}
 				unit={t('measurements.units.glucose')}
 				autoFocus={hasAutoFocus}
 			/>

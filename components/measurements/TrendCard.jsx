@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,16 +8,20 @@ import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
 import { buildChartSeries } from '@/lib/chart/series';
 
-/** The charts of the non-empty `measurements`, under the tapped one or else the newest. */
+/** The newest of the non-empty `measurements`, and their charts. */
 export default function TrendCard({ kind, period, measurements, now }) {
 	const { t } = useTranslation();
-	const [selectedId, setSelectedId] = useState(null);
-	const selected = measurements.find(({ id }) => id === selectedId) ?? measurements.at(-1);
+
+	const renderSelection = (measurement) => (
+		<View accessible className="gap-1 rounded-xl border-2 border-tint px-3 py-2">
+			<MeasurementDetails measurement={measurement} now={now} />
+		</View>
+	);
 
 	return (
 		<Card>
 			<View accessible className="gap-1">
-				<MeasurementDetails measurement={selected} now={now} />
+				<MeasurementDetails measurement={measurements.at(-1)} now={now} />
 			</View>
 			{buildChartSeries(kind, measurements).map((series) => (
 				<MeasurementChart
@@ -26,8 +29,7 @@ export default function TrendCard({ kind, period, measurements, now }) {
 					series={series}
 					period={period}
 					now={now}
-					selectedId={selected.id}
-					onSelect={setSelectedId}
+					renderSelection={renderSelection}
 				/>
 			))}
 			<ChartLegend kind={kind} />

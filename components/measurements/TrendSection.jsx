@@ -20,14 +20,7 @@ function TrendContent({ kind, dayCount, period, measurements, now }) {
 	}
 	return (
 		<>
-			{/* The key clears the selection when a newer measurement arrives. */}
-			<TrendCard
-				key={measurements.at(-1).id}
-				kind={kind}
-				period={period}
-				measurements={measurements}
-				now={now}
-			/>
+			<TrendCard kind={kind} period={period} measurements={measurements} now={now} />
 			{measurements.length > 1 && (
 				<StatisticsCard kind={kind} measurements={measurements} now={now} />
 			)}

@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import MeasurementForm from '@/components/measurements/MeasurementForm';
@@ -9,6 +10,16 @@ import { NUMERIC_FIELDS } from '@/schemas/measurement';
 function getOutcome(transcript, hasValue) {
 	if (hasValue) return 'understood';
 	return transcript ? 'not-understood' : 'silence';
+}
+
+/** Listening again replaces the form, so it is offered only while nothing has been typed. */
+function RetryButton({ onPress }) {
+	const { t } = useTranslation();
+	const { isDirty } = useFormState();
+	if (isDirty) return null;
+	return (
+		<Button label={t('voice.retry')} variant="secondary" className="bg-card" onPress={onPress} />
+	);
 }
 
 /** The form, filled from `transcript`. Without a value, it is empty and says why. */
@@ -26,14 +37,7 @@ export default function VoiceResultForm({ kind, transcript, errorCode, onRetry }
 					title={transcript ? t('voice.quote', { text: transcript }) : undefined}
 					message={t(`voice.outcomes.${errorCode ?? getOutcome(transcript, hasValue)}`)}
 				>
-					{errorCode !== 'permission-denied' && (
-						<Button
-							label={t('voice.retry')}
-							variant="secondary"
-							className="bg-card"
-							onPress={onRetry}
-						/>
-					)}
+					{errorCode !== 'permission-denied' && <RetryButton onPress={onRetry} />}
 				</Banner>
 			}
 		/>

@@ -13,8 +13,6 @@ const LINE_HEIGHT = 1.15;
 
 const DOMAIN_STEP = 10;
 const DOMAIN_PADDING = 5;
-/** The part of the normal band that every chart shows, in the unit of its series. */
-const VISIBLE_NORMAL_SPAN = 20;
 const ROUND_VALUES = [200, 300, 400, 500];
 const DAYS_PER_WEEK = 7;
 
@@ -28,27 +26,10 @@ function createScale([domainStart, domainEnd], [rangeStart, rangeEnd]) {
 	return (value) => Math.round(10 * (rangeStart + (value - domainStart) * ratio)) / 10;
 }
 
-/** Covers `values`, and always the normal class and the two above it, as a reference. */
-function getValueDomain({ min, max }, classBounds) {
-	const normalIndex = classBounds.findIndex((bound) => bound.class === 'normal');
-	const lowest = Math.min(
-		min - DOMAIN_PADDING,
-		classBounds[normalIndex + 1].min - VISIBLE_NORMAL_SPAN,
-	);
-	const highest = Math.max(max, classBounds[normalIndex + 2].min) + DOMAIN_PADDING;
-	return [
-		Math.floor(lowest / DOMAIN_STEP) * DOMAIN_STEP,
-		Math.ceil(highest / DOMAIN_STEP) * DOMAIN_STEP,
-	];
-}
-
-/**
- * Builds the vertical axis. When labels would overlap, class bounds have priority.
- *
- * @param {{min: number, max: number}} valueRange - The extremes of the series.
- */
-export function buildValueAxis(valueRange, classBounds, plot, fontSize) {
-	const [lowest, highest] = getValueDomain(valueRange, classBounds);
+/** Builds the axis that covers `min` to `max`. When labels would overlap, class bounds win. */
+export function buildValueAxis({ min, max }, classBounds, plot, fontSize) {
+	const lowest = Math.floor((min - DOMAIN_PADDING) / DOMAIN_STEP) * DOMAIN_STEP;
+	const highest = Math.ceil((max + DOMAIN_PADDING) / DOMAIN_STEP) * DOMAIN_STEP;
 	const getY = createScale([lowest, highest], [plot.bottom, plot.top]);
 
 	const bands = classBounds
@@ -58,8 +39,9 @@ export function buildValueAxis(valueRange, classBounds, plot, fontSize) {
 		})
 		.filter((band) => band.height > 0);
 
+	const candidates = [...classBounds.map((bound) => bound.min), ...ROUND_VALUES, highest, lowest];
 	const ticks = [];
-	for (const value of [...classBounds.map(({ min }) => min), ...ROUND_VALUES, highest, lowest]) {
+	for (const value of candidates) {
 		const y = getY(value);
 		const hasOverlap = ticks.some((tick) => Math.abs(tick.y - y) < LINE_HEIGHT * fontSize);
 		if (value >= lowest && value <= highest && !hasOverlap) ticks.push({ text: String(value), y });

@@ -5,7 +5,6 @@ import {
 	estimateTextWidth,
 } from '@/lib/chart/axes';
 import { buildLinePath, selectLineMode } from '@/lib/chart/line';
-import { summarizeField } from '@/lib/measurementStatistics';
 
 const LABEL_GAP = 5;
 const TICK_LENGTH = 4;
@@ -39,6 +38,12 @@ function buildLabels(valueAxis, timeAxis, plot, fontSize) {
 	];
 }
 
+/** Markers shrink with the width of a day, and recede behind a line of means. */
+function getMarkerStyle(lineMode, dayWidth, fontSize) {
+	if (lineMode !== 'readings') return { width: 0.27 * fontSize, opacity: 0.6 };
+	return { width: Math.min(0.5 * fontSize, Math.max(0.33 * fontSize, dayWidth)), opacity: 1 };
+}
+
 /**
  * Lays out one result of `buildChartSeries`, for the screen and the report alike. A renderer draws
  * `bands` as rectangles, `strokes` as paths with round caps and `labels` as text, so the number of
@@ -47,14 +52,9 @@ function buildLabels(valueAxis, timeAxis, plot, fontSize) {
  * @param {{startDate: string, endDate: string}} options.period - Contains every measurement.
  */
 export function buildChartGeometry(series, { period, width, height, fontSize, now }) {
-	const { measurements, field, classBounds } = series;
+	const { measurements, field, classBounds, valueRange } = series;
 	const plot = getPlotArea(width, height, fontSize);
-	const valueAxis = buildValueAxis(
-		summarizeField(measurements, field),
-		classBounds,
-		plot,
-		fontSize,
-	);
+	const valueAxis = buildValueAxis(valueRange, classBounds, plot, fontSize);
 	const timeAxis = buildTimeAxis(period, plot, fontSize, now);
 	const points = measurements.map((measurement) => ({
 		id: measurement.id,
@@ -67,10 +67,6 @@ export function buildChartGeometry(series, { period, width, height, fontSize, no
 	const tickPath = timeAxis.ticks.map(({ x }) => `M${x} ${plot.bottom}v${TICK_LENGTH}`).join('');
 	// A very short segment with round caps renders as a dot.
 	const markerPath = points.map(({ x, y }) => `M${x} ${y}h0.1`).join('');
-	const markerStyle =
-		lineMode === 'readings'
-			? { width: 0.5 * fontSize, opacity: 1 }
-			: { width: 0.27 * fontSize, opacity: 0.45 };
 
 	return {
 		points,
@@ -83,7 +79,11 @@ export function buildChartGeometry(series, { period, width, height, fontSize, no
 		labels: buildLabels(valueAxis, timeAxis, plot, fontSize),
 		strokes: [
 			{ key: 'ticks', path: tickPath, width: 1, opacity: 0.5 },
-			{ key: 'markers', path: markerPath, ...markerStyle },
+			{
+				key: 'markers',
+				path: markerPath,
+				...getMarkerStyle(lineMode, timeAxis.dayWidth, fontSize),
+			},
 			{
 				key: 'line',
 				path: buildLinePath(points, lineMode, now),
