@@ -19,20 +19,25 @@ const MINUTES = '(?:[0-5]?[0-9]|meia)';
 const MONTH =
 	'(?:janeiro|fevereiro|marco|abril|maio|junho|julho|agosto|setembro|outubro|novembro|dezembro)';
 
-/** Times, dates and quantities of other things. Each is removed before the next is matched. */
+/**
+ * Times, dates and quantities of other things, removed in this order. None may end on the first
+ * number of a pressure, as "7h 13" does in "7h 13 por 8".
+ */
 const UNRELATED_PHRASES = [
 	`bom dia|(?:meio dia|meia noite)(?: e ${MINUTES})?`,
 	'[0-9]+ / [0-9]+ / [0-9]{4}',
 	`(?:dia )?[0-9]+ de ${MONTH}(?: de [0-9]{4})?`,
-	`dia [0-3]?[0-9](?: / [0-9]+){0,2}(?! ${PRESSURE_SEPARATOR} )`,
+	`dia [0-3]?[0-9](?: / [0-9]+){0,2}`,
 	`${HOUR} (?::|h) [0-5][0-9]`,
 	`${HOUR} (?:h|horas?) e ${MINUTES}`,
 	`(?<!${PRESSURE_SEPARATOR} )${HOUR}(?: e ${MINUTES})? da (?:manha|tarde|noite|madrugada)`,
 	`d?as ${HOUR}(?: e ${MINUTES})?`,
 	`${NUMBER} (?:h|horas?|min|minutos?|dias?|anos?|unidades?|ui|comprimidos?|gotas?|ml|g|gramas?|kg|quilos?|graus?)`,
+	`${NUMBER} (?:mg|miligramas) de(?! glic| acucar)`,
 	`${NUMBER} de insulina|insulina ${NUMBER}`,
-	`(?:tomei|apliquei|comi|bebi)(?: [oa])?(?: [a-z]+)? ${NUMBER}(?! ${PRESSURE_SEPARATOR} )`,
-].map(createPhrasePattern);
+	'tipo [12]|1 (?:pouco|pouquinho|vez)',
+	`(?:tomei|apliquei|comi|bebi)(?: [oa])?(?: [a-z]+)? ${NUMBER}`,
+].map((source) => createPhrasePattern(`(?:${source})(?! ${PRESSURE_SEPARATOR} ${NUMBER})`));
 
 /** Approximations, corrections, and numbers that the recognizer truncated or split. */
 const UNCERTAIN_PHRASES = [

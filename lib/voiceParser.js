@@ -1,3 +1,4 @@
+import { UNKNOWN_NUMBER } from '@/lib/numberWords';
 import { expandPressureShorthand } from '@/lib/pressureShorthand';
 import {
 	createPhrasePattern,
@@ -18,12 +19,15 @@ const GLUCOSE_KEYWORD = createPhrasePattern(
 	'glicemia|glicose|acucar|diabetes?|de[xs]tro|hgt|dl|decilitro',
 );
 
-const PRESSURE_PAIR = createPhrasePattern(`(${NUMBER}) ${PRESSURE_SEPARATOR} (${NUMBER})`);
+/** Exactly two numbers: a chain of three is a date or a correction. */
+const PRESSURE_PAIR = createPhrasePattern(
+	`(?<!${PRESSURE_SEPARATOR} )(${NUMBER}) ${PRESSURE_SEPARATOR} (${NUMBER})(?! ${PRESSURE_SEPARATOR} ${NUMBER})`,
+);
 const PULSE = createPhrasePattern(
 	`${PULSE_PREFIX}(?: ${PULSE_FILLER})* (${NUMBER})|(${NUMBER}) ${PULSE_SUFFIX}`,
 );
 const ANY_NUMBER = createPhrasePattern(NUMBER);
-/** A number under 20 before an arbitrary word counts that word: "um pouco", "2 pães". */
+/** A number under 20 before an arbitrary word may only count that word, as in "2 pães". */
 const ITEM_COUNT = createPhrasePattern(
 	'1?[0-9](?= [a-z])(?! (?:em|de|depois|apos|antes|hoje|agora|jejum|mg|miligramas)\\b)',
 );
@@ -71,14 +75,14 @@ function parseBloodPressure(text) {
 
 function parseGlucose(text) {
 	const [value] = findOnlyMatch(
-		text.replace(ITEM_COUNT, PLACEHOLDER).replace(PULSE, PLACEHOLDER),
+		text.replace(ITEM_COUNT, UNKNOWN_NUMBER).replace(PULSE, PLACEHOLDER),
 		ANY_NUMBER,
 	);
 	const contexts = Object.keys(PATTERN_BY_CONTEXT).filter((context) =>
 		hasMatch(text, PATTERN_BY_CONTEXT[context]),
 	);
 	return {
-		glucoseMgDl: hasMatch(text, PRESSURE_PAIR) ? null : keepInteger(Number(value)),
+		glucoseMgDl: keepInteger(Number(value)),
 		context: contexts.length === 1 && !hasMatch(text, NEGATION) ? contexts[0] : null,
 	};
 }

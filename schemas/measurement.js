@@ -68,6 +68,8 @@ const valuesSchema = z.discriminatedUnion('kind', [
 		.refine(({ systolic, diastolic }) => systolic > diastolic, {
 			path: ['diastolic'],
 			message: translate('order'),
+			// A field that failed is still text, which must not be compared.
+			when: ({ issues }) => issues.length === 0,
 		}),
 	z.object({
 		kind: z.literal('glucose'),
