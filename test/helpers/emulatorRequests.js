@@ -60,3 +60,11 @@ export async function createSignedInAccount(claims = {}) {
 	);
 	return { userId: localId, ...credentials, idToken: await fetchIdToken(credentials) };
 }
+
+/** Returns the fields of the document at `path` in the REST encoding, or `null` if it is absent. */
+export async function fetchDocumentFields(path) {
+	const host = process.env.FIRESTORE_EMULATOR_HOST;
+	const url = `http://${host}/v1/projects/${PROJECT_ID}/databases/(default)/documents/${path}`;
+	const { status, body } = await sendJsonRequest(url, { token: ADMINISTRATOR_TOKEN });
+	return status === 404 ? null : body.fields;
+}
