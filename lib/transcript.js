@@ -4,6 +4,7 @@ import { normalizeText } from '@/lib/text';
 /** Matches one number token of a normalized transcript, `UNKNOWN_NUMBER` included. */
 export const NUMBER = '(?:[0-9.]+|[?])';
 export const PRESSURE_SEPARATOR = '(?:por|x|/|barra|sobre|vezes)';
+export const GLUCOSE_WORD = '(?:glicemia|glicose|acucar|diabetes?|de[xs]tro|hgt|dl|decilitro)';
 export const PULSE_SUFFIX = '(?:de pulso|de pulsacao|(?:de )?batimentos?|batidas|bpm)';
 
 /** Replaces removed words, so that the numbers on either side do not become adjacent. */
@@ -24,7 +25,7 @@ const MONTH =
  * number of a pressure, as "7h 13" does in "7h 13 por 8".
  */
 const UNRELATED_PHRASES = [
-	`bom dia|(?:meio dia|meia noite)(?: e ${MINUTES})?`,
+	`bom dia|meia hora|(?:meio dia|meia noite)(?: e ${MINUTES})?`,
 	'[0-9]+ / [0-9]+ / [0-9]{4}',
 	`(?:dia )?[0-9]+ de ${MONTH}(?: de [0-9]{4})?`,
 	`dia [0-3]?[0-9](?: / [0-9]+){0,2}`,
@@ -33,10 +34,10 @@ const UNRELATED_PHRASES = [
 	`(?<!${PRESSURE_SEPARATOR} )${HOUR}(?: e ${MINUTES})? da (?:manha|tarde|noite|madrugada)`,
 	`d?as ${HOUR}(?: e ${MINUTES})?`,
 	`${NUMBER} (?:h|horas?|min|minutos?|dias?|anos?|unidades?|ui|comprimidos?|gotas?|ml|g|gramas?|kg|quilos?|graus?)`,
-	`${NUMBER} (?:mg|miligramas) de(?! glic| acucar)`,
-	`${NUMBER} de insulina|insulina ${NUMBER}`,
+	`${NUMBER} (?:mg|miligramas) de(?! ${GLUCOSE_WORD}| manha| tarde| noite)`,
+	`${NUMBER} de insulina|(?<!a )insulina ${NUMBER}`,
 	'tipo [12]|1 (?:pouco|pouquinho|vez)',
-	`(?:tomei|apliquei|comi|bebi)(?: [oa])?(?: [a-z]+)? ${NUMBER}`,
+	`(?:tomei|apliquei|comi|bebi)(?: [oa])?(?: (?!${GLUCOSE_WORD})[a-z]+)? ${NUMBER}`,
 ].map((source) => createPhrasePattern(`(?:${source})(?! ${PRESSURE_SEPARATOR} ${NUMBER})`));
 
 /** Approximations, corrections, and numbers that the recognizer truncated or split. */
@@ -51,6 +52,9 @@ const UNCERTAIN_PHRASES = [
 
 const SPOKEN_HALF = createPhrasePattern('([0-9]+) e mei[oa]');
 const SPOKEN_DECIMAL = createPhrasePattern('([0-9]+) (?:virgula|ponto) ([0-9]+)');
+const LABELED_PRESSURE = createPhrasePattern(
+	`(?:sistolica|maxima) (${NUMBER})(?: e)?(?: a)? (?:diastolica|minima) (${NUMBER})`,
+);
 
 function replacePhrases(text, patterns, replacement) {
 	return patterns.reduce((result, pattern) => result.replace(pattern, replacement), text);
@@ -69,6 +73,7 @@ export function normalizeTranscript(transcript) {
 	const text = replaceNumberWords(splitTokens(transcript)).join(' ');
 	const relevantText = replacePhrases(text, UNRELATED_PHRASES, PLACEHOLDER)
 		.replace(SPOKEN_HALF, '$1.5')
-		.replace(SPOKEN_DECIMAL, '$1.$2');
+		.replace(SPOKEN_DECIMAL, '$1.$2')
+		.replace(LABELED_PRESSURE, '$1 por $2');
 	return replacePhrases(relevantText, UNCERTAIN_PHRASES, UNKNOWN_NUMBER);
 }

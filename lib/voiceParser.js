@@ -2,6 +2,7 @@ import { UNKNOWN_NUMBER } from '@/lib/numberWords';
 import { expandPressureShorthand } from '@/lib/pressureShorthand';
 import {
 	createPhrasePattern,
+	GLUCOSE_WORD,
 	normalizeTranscript,
 	NUMBER,
 	PLACEHOLDER,
@@ -15,9 +16,7 @@ const PULSE_PREFIX = '(?:pulso|pulsacao|batimentos?|frequencia|coracao|bpm)';
 const PULSE_FILLER = '(?:cardiac[oa]s?|de|em|a|e|era|foi|deu|esta|estava|ta|tava|ficou|marcou)';
 
 const PRESSURE_KEYWORD = createPhrasePattern('pressao|mmhg|sistolica|diastolica');
-const GLUCOSE_KEYWORD = createPhrasePattern(
-	'glicemia|glicose|acucar|diabetes?|de[xs]tro|hgt|dl|decilitro',
-);
+const GLUCOSE_KEYWORD = createPhrasePattern(GLUCOSE_WORD);
 
 /** Exactly two numbers: a chain of three is a date or a correction. */
 const PRESSURE_PAIR = createPhrasePattern(

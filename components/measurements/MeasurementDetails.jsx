@@ -13,11 +13,6 @@ export default function MeasurementDetails({ measurement, now }) {
 	const { t } = useTranslation();
 	const { kind, measuredAt, pulse, context } = measurement;
 	const displayClass = getDisplayClass(measurement);
-	const captions = [
-		capitalizeText(formatRelativeDateTime(measuredAt, now)),
-		pulse && t('measurements.pulseValue', { pulse }),
-		context && t(`measurements.contexts.${context}`),
-	];
 
 	return (
 		<>
@@ -30,7 +25,13 @@ export default function MeasurementDetails({ measurement, now }) {
 					className="self-center"
 				/>
 			</View>
-			<Text tone="muted">{captions.filter(Boolean).join(' · ')}</Text>
+			<View className="flex-row flex-wrap gap-x-4">
+				<Text tone="muted" className="shrink">
+					{capitalizeText(formatRelativeDateTime(measuredAt, now))}
+				</Text>
+				{pulse ? <Text>{t('measurements.pulseValue', { pulse })}</Text> : null}
+				{context ? <Text>{t(`measurements.contexts.${context}`)}</Text> : null}
+			</View>
 		</>
 	);
 }

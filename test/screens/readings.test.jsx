@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDocuments } from '@/test/fakes/documents';
 import { createFakeSpeech } from '@/test/fakes/speech';
