@@ -1,7 +1,10 @@
 import { useRouter } from 'expo-router';
 
-/** Returns a function that goes back, or to Today when a deep link opened this screen. */
+import { useHomeRoute } from '@/hooks/useHomeRoute';
+
+/** Returns a function that goes back, or to the home route when a deep link opened this screen. */
 export function useCloseScreen() {
 	const router = useRouter();
-	return () => (router.canGoBack() ? router.back() : router.replace('/'));
+	const homeRoute = useHomeRoute();
+	return () => (router.canGoBack() ? router.back() : router.replace(homeRoute));
 }
