@@ -4,7 +4,7 @@ import { firestore } from '@/functions/src/firebase';
 import { createPharmacySystem } from '@/test/helpers/pharmacySystem';
 import { buildBloodPressure, buildDose, buildGlucose } from '@/test/helpers/serverDocuments';
 
-import { createLinkedPatient, getDateAgo } from './patients';
+import { createLinkedPatient, getDateAgo, getNoonTimeZone } from './patients';
 
 let pharmacy;
 let patient;
@@ -62,6 +62,14 @@ describe.each([
 			skippedCount: 1,
 			missedCount: 1,
 		});
+	});
+
+	test('counts a dose that was taken ahead of its time', async () => {
+		await patient.reference.update({ timeZone: getNoonTimeZone() });
+		const scheduledAt = new Date(Date.now() + HOUR_MS);
+		await patient.storeRecords('doseEvents', [buildDose({ scheduledAt, status: 'taken' })]);
+
+		expect((await fetchOverview()).adherence.takenCount).toBe(1);
 	});
 
 	test('does not count old, not yet due, deleted and as-needed doses', async () => {

@@ -18,6 +18,12 @@ export const FULL_CONSENT = { version: CONSENT_VERSION, categories: CONSENT_CATE
 
 export const getDateAgo = (durationMs) => new Date(Date.now() - durationMs);
 
+/** Returns the time zone in which it is about noon, so that a test cannot span midnight. */
+export function getNoonTimeZone() {
+	const offsetHours = new Date().getUTCHours() - 12;
+	return `Etc/GMT${offsetHours < 0 ? '' : '+'}${offsetHours}`;
+}
+
 /** Creates a signed-in patient with a profile and without a consent. */
 export async function createPatient(profile) {
 	const account = await createSignedInAccount();

@@ -12,7 +12,13 @@ import {
 	buildMedication,
 } from '@/test/helpers/serverDocuments';
 
-import { createLinkedPatient, createPatient, createPendingCode, getDateAgo } from './patients';
+import {
+	createLinkedPatient,
+	createPatient,
+	createPendingCode,
+	getDateAgo,
+	getNoonTimeZone,
+} from './patients';
 
 const OPERATIONS = Object.values(PHARMACY_API_OPERATIONS);
 const PATIENT_OPERATIONS = OPERATIONS.filter(({ path }) => path.includes(':linkId'));
@@ -183,9 +189,7 @@ describe('access log', () => {
 	});
 
 	test("keeps one entry per link and day of the patient's time zone", async () => {
-		// The zone in which it is about noon, so that the requests cannot span midnight.
-		const offsetHours = new Date().getUTCHours() - 12;
-		const timeZone = `Etc/GMT${offsetHours < 0 ? '' : '+'}${offsetHours}`;
+		const timeZone = getNoonTimeZone();
 		const patient = await createLinkedPatient(pharmacy, { timeZone });
 
 		for (const routeName of ['doses', 'medications', 'doses']) {

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { DAY_MS } from '@/constants/time';
 import { connectionCodes, firestore, pharmacyLinks } from '@/functions/src/firebase';
@@ -139,14 +140,17 @@ describe('concurrency', () => {
 		]);
 	});
 
-	test('a withdrawal that races a redemption leaves no active link', async () => {
-		const code = await createPendingCode(patient);
+	test.each([0, 15, 30, 60])(
+		'a withdrawal %i ms into a redemption leaves no active link',
+		async (delayMs) => {
+			const code = await createPendingCode(patient);
 
-		await Promise.all([
-			attemptRedemption(code, pharmacy.pharmacyId),
-			stopSharing(patient.userId, new Date()),
-		]);
+			await Promise.all([
+				attemptRedemption(code, pharmacy.pharmacyId),
+				setTimeout(delayMs).then(() => stopSharing(patient.userId, new Date())),
+			]);
 
-		expect(await listStatuses(pharmacyLinks, patient)).not.toContain('active');
-	});
+			expect(await listStatuses(pharmacyLinks, patient)).not.toContain('active');
+		},
+	);
 });

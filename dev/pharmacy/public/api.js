@@ -6,7 +6,6 @@ const PROBLEM_MESSAGES = {
 	notPharmacy: 'Esta conta não é de uma farmácia.',
 	linkRevoked: 'Acesso negado. O paciente encerrou o compartilhamento com esta farmácia.',
 	linkNotFound: 'Este paciente não está mais no Dozelo.',
-	categoryNotShared: 'O paciente não compartilha estes dados.',
 };
 
 export const settings = await (await fetch('settings.json')).json();

@@ -17,19 +17,14 @@ export const createCaption = (text) => createElement('small', {}, text);
 /** @param {Object<string, Function>} columns - Maps each heading to the content of an item's cell. */
 export function createTable(columns, items) {
 	if (items.length === 0) return createNotice('Nenhum registro.', 'muted');
-	const createRow = (cellTagName, cells) =>
-		createElement(
-			'tr',
-			{},
-			cells.map((cell) => createElement(cellTagName, {}, cell)),
-		);
+	const titles = Object.keys(columns);
+	const createRow = (createCell) => createElement('tr', {}, titles.map(createCell));
+	const headerRow = createRow((title) => createElement('th', {}, title));
+	// On a narrow screen the cells are stacked, and the style sheet shows each `title` as a label.
 	const rows = items.map((item) =>
-		createRow(
-			'td',
-			Object.values(columns).map((getCell) => getCell(item)),
-		),
+		createRow((title) => createElement('td', { title }, columns[title](item))),
 	);
-	const table = createElement('table', {}, createRow('th', Object.keys(columns)), rows);
+	const table = createElement('table', {}, headerRow, rows);
 	return createElement('div', { className: 'table' }, table);
 }
 

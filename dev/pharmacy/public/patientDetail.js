@@ -86,6 +86,12 @@ export async function loadPatientDetail(linkId) {
 		customerId && `Cliente ${customerId}`,
 		formatLastSync(summary),
 	];
+	const createSection = (title, category, createContent) => [
+		createHeading(title),
+		summary.categories.includes(category)
+			? createContent()
+			: createNotice('O paciente não compartilha estes dados.', 'muted'),
+	];
 
 	return [
 		createElement(
@@ -99,16 +105,18 @@ export async function loadPatientDetail(linkId) {
 		...(recentAlerts?.length > 0
 			? [createHeading('Alertas em 30 dias'), createTable(MEASUREMENT_COLUMNS, recentAlerts)]
 			: []),
-		createHeading('Medicamentos'),
-		medications
-			? createTable(MEDICATION_COLUMNS, medications)
-			: createNotice('O paciente não compartilha os medicamentos.', 'muted'),
+		...createSection('Medicamentos', 'medications', () =>
+			createTable(MEDICATION_COLUMNS, medications),
+		),
 		createCaption('O Dozelo não verifica interações medicamentosas.'),
-		createHeading('Medições'),
-		createRecordList(`${linkPath}/measurements`, MEASUREMENT_COLUMNS),
-		createHeading('Doses'),
-		createRecordList(`${linkPath}/doses`, DOSE_COLUMNS, { to: endOfToday }),
-		createHeading('Consultas e exames'),
-		createRecordList(`${linkPath}/appointments`, APPOINTMENT_COLUMNS),
+		...createSection('Medições', 'readings', () =>
+			createRecordList(`${linkPath}/measurements`, MEASUREMENT_COLUMNS),
+		),
+		...createSection('Doses', 'doses', () =>
+			createRecordList(`${linkPath}/doses`, DOSE_COLUMNS, { to: endOfToday }),
+		),
+		...createSection('Consultas e exames', 'appointments', () =>
+			createRecordList(`${linkPath}/appointments`, APPOINTMENT_COLUMNS),
+		),
 	];
 }

@@ -99,6 +99,9 @@ nav {
 .masthead p {
 	flex: auto;
 }
+.masthead button {
+	border-color: currentColor;
+}
 .masthead a {
 	padding: 10px;
 	color: inherit;
@@ -200,4 +203,26 @@ td {
 }
 th {
 	font-size: 0.875rem;
+}
+
+@media (max-width: 40rem) {
+	th {
+		display: none;
+	}
+	td {
+		display: block;
+		padding: 2px 0;
+		border: 0;
+	}
+	td:first-child {
+		padding-top: 8px;
+		border-top: 1px solid var(--border);
+	}
+	td:last-child {
+		padding-bottom: 10px;
+	}
+	td:not(:empty)::before {
+		content: attr(title) ': ';
+		color: var(--muted);
+	}
 }

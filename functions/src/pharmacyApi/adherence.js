@@ -1,6 +1,7 @@
 // The server knows only what the phone has uploaded, so adherence ends at the last complete sync.
 import { constructFrom } from 'date-fns/constructFrom';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
 
 import { HOUR_MS } from '@/constants/time';
 import {
@@ -17,12 +18,15 @@ export function isSyncStale({ now, syncedUntil }) {
 	return now.getTime() - syncedUntil.getTime() > STALE_AFTER_MS;
 }
 
-/** Returns the query for the doses from the start of the 30-day window to the last sync. */
+/**
+ * Returns the query for the doses of the 30-day window, through the day of the last sync. As in the
+ * app, a dose that was taken ahead of its time on that day counts.
+ */
 export function queryWindowDoses({ reference, now, syncedUntil }) {
 	return reference
 		.collection('doseEvents')
 		.where('scheduledAt', '>=', new Date(getAdherenceWindowStart(now)))
-		.where('scheduledAt', '<=', syncedUntil);
+		.where('scheduledAt', '<=', new Date(endOfDay(constructFrom(now, syncedUntil))));
 }
 
 /** Subtracts as-needed doses, because `isAsNeeded == false` would not match an absent field. */

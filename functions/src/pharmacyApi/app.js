@@ -58,7 +58,6 @@ function createRoute({ querySchema, bodySchema, responseSchema, status, mediaTyp
 export function createPharmacyApp() {
 	const app = express();
 	app.disable('etag');
-	app.disable('x-powered-by');
 	app.use((request, response, next) => {
 		// A cached response would stay readable after the patient unlinks.
 		response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });

@@ -37,10 +37,6 @@ export function parseInput(schema, input) {
 
 function toProblem(error) {
 	if (error instanceof ProblemError) return error;
-	// Express throws this when a path parameter has invalid percent-encoding.
-	if (error instanceof URIError) {
-		return createValidationProblem([{ field: 'linkId', message: 'Invalid percent-encoding' }]);
-	}
 	logger.error(error);
 	return new ProblemError('internal', 'The request failed on the server. Retry with backoff.');
 }

@@ -3,14 +3,14 @@ import { normalizeText } from '@/lib/text';
 
 const SALT_NAMES = `acetato aspartato benzoato besilato brometo bromidrato carbonato cipionato
 	citrato cloreto cloridrato decanoato embonato enantato fosfato fumarato furoato glicinato
-	gliconato gluconato lactato lisinato malato maleato mesilato nitrato oxalato palmitato pamoato
-	propionato succinato sulfato tartarato tosilato undecilato valerato`.split(/\s+/);
+	gliconato gluconato hidroxido lactato lisinato malato maleato mesilato nitrato oxalato oxido
+	palmitato pamoato propionato succinato sulfato tartarato tosilato undecilato valerato`.split(/\s+/);
 
 /** Normalized words that name the form of an ingredient instead of the ingredient. */
 const FORM_WORD_PATTERNS = [
 	new RegExp(`^(21-|bis?|butil|di|hemi|mono)?(${SALT_NAMES.join('|')})$`),
 	/^(calcic|dissodic|magnesic|potassic|sodic)[ao]$/,
-	/^(anidr|micronizad|[a-z-]*idratad)[ao]$/,
+	/^(anidr|(mono|di|tri)basic|micronizad|[a-z-]*idratad)[ao]$/,
 	/^(cilexetila|de|dietilamonio|hcl|medoxomila|trometamol)$/,
 ];
 

@@ -29,6 +29,8 @@ test.each([
 	['carbonato de cálcio', 'carbonato de lítio'],
 	['alendronato de sódio', 'montelucaste de sódio'],
 	['ácido fólico', 'ácido acetilsalicílico'],
+	['hidróxido de sódio', 'hidróxido de magnésio'],
+	['fosfato de sódio dibásico', 'fosfato de cálcio dibásico'],
 	['omeprazol', 'esomeprazol'],
 	['vitamina B12', 'vitamina B1'],
 ])('does not match "%s" with "%s"', (first, second) => {
