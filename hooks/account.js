@@ -20,8 +20,17 @@ export function useCompleteOnboarding() {
 	return useMutation({ mutationFn: useServices().session.completeOnboarding });
 }
 
+/**
+ * `mutate(discardableCount)` uploads and signs out. If more than `discardableCount` records fail to
+ * upload, the patient stays signed in and the result has their `pendingCount`.
+ */
 export function useSignOut() {
-	return useRequestMutation(useServices().session.signOut);
+	const { session } = useServices();
+	return useRequestMutation(async (discardableCount) => {
+		const { pendingCount } = await session.signOut();
+		if (pendingCount === 0 || pendingCount > discardableCount) return { pendingCount };
+		return session.signOut({ shouldDiscardPending: true });
+	});
 }
 
 export function useRequestDataDeletion() {

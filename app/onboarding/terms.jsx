@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import DisclaimerCard from '@/components/account/DisclaimerCard';
@@ -9,6 +9,7 @@ import CheckboxField from '@/components/fields/CheckboxField';
 import PrivacyNoticeButton from '@/components/privacy/PrivacyNoticeButton';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
+import ErrorText from '@/components/ui/ErrorText';
 import Text from '@/components/ui/Text';
 import { useOnboarding } from '@/context/OnboardingProvider';
 import { termsSchema } from '@/schemas/profile';
@@ -21,6 +22,7 @@ export default function TermsStepScreen() {
 		resolver: zodResolver(termsSchema),
 		defaultValues: { hasAcceptedDisclaimer: false, hasAcceptedStorage: false },
 	});
+	const disclaimerError = useFormState({ control: form.control }).errors.hasAcceptedDisclaimer;
 
 	function finishStep() {
 		setHasAcceptedTerms(true);
@@ -44,6 +46,10 @@ export default function TermsStepScreen() {
 					<CheckboxField name="hasAcceptedStorage" label={t('auth.onboarding.storageCheckbox')} />
 				</Card>
 			</FormProvider>
+			{/* The first checkbox can be scrolled out of view, so its error is repeated here. */}
+			{disclaimerError && (
+				<ErrorText message={t('common.validation.summary', { message: disclaimerError.message })} />
+			)}
 			<Button label={t('auth.onboarding.acceptTerms')} onPress={form.handleSubmit(finishStep)} />
 			<PrivacyNoticeButton />
 		</OnboardingStep>

@@ -9,6 +9,7 @@ export default function IdentityFields() {
 			<TextField
 				name="displayName"
 				label={t('profile.displayName')}
+				hint={t('profile.displayNameHint')}
 				autoComplete="name"
 				autoCapitalize="words"
 				autoCorrect={false}

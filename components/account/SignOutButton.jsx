@@ -3,34 +3,30 @@ import { useTranslation } from 'react-i18next';
 import RequestErrorBanner from '@/components/account/RequestErrorBanner';
 import Button from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
-import { useSignOut } from '@/hooks/account';
+import { useSignOut, useSyncState } from '@/hooks/account';
 
-/** Signs out after a confirmation, and after a second one if that would discard pending records. */
+/** Signs out after a confirmation, which counts the pending records that could be lost. */
 export default function SignOutButton({ label, variant = 'dangerSecondary' }) {
 	const { t } = useTranslation();
 	const requestConfirmation = useConfirmation();
+	const syncState = useSyncState();
 	const signOutMutation = useSignOut();
-	const promptOptions = { cancelLabel: t('auth.signOut.cancel'), isDestructive: true };
 
-	async function confirmDiscard({ pendingCount }) {
-		if (pendingCount === 0) return;
+	// The count is in the first prompt, because a double tap could confirm a second one unread.
+	async function confirmSignOut(pendingCount) {
 		const isConfirmed = await requestConfirmation({
-			...promptOptions,
-			title: t('auth.signOut.pendingTitle', { count: pendingCount }),
-			message: t('auth.signOut.pendingMessage'),
-			confirmLabel: t('auth.signOut.pendingConfirm', { count: pendingCount }),
+			title: t('auth.signOut.title', { count: pendingCount }),
+			message: t('auth.signOut.message', { count: pendingCount }),
+			confirmLabel: t('auth.signOut.confirm', { count: pendingCount }),
+			cancelLabel: t('auth.signOut.cancel'),
+			isDestructive: true,
 		});
-		if (isConfirmed) signOutMutation.mutate({ shouldDiscardPending: true });
-	}
-
-	async function confirmSignOut() {
-		const isConfirmed = await requestConfirmation({
-			...promptOptions,
-			title: t('auth.signOut.title'),
-			message: t('auth.signOut.message'),
-			confirmLabel: t('auth.signOut.confirm'),
+		if (!isConfirmed) return;
+		signOutMutation.mutate(pendingCount, {
+			onSuccess(result) {
+				if (result.pendingCount > 0) confirmSignOut(result.pendingCount);
+			},
 		});
-		if (isConfirmed) signOutMutation.mutate({}, { onSuccess: confirmDiscard });
 	}
 
 	return (
@@ -40,7 +36,7 @@ export default function SignOutButton({ label, variant = 'dangerSecondary' }) {
 				label={label ?? t('auth.signOut.action')}
 				variant={variant}
 				isBusy={signOutMutation.isPending}
-				onPress={confirmSignOut}
+				onPress={() => confirmSignOut(syncState.pendingCount)}
 			/>
 		</>
 	);
