@@ -1,10 +1,12 @@
 import { INGREDIENT_SEPARATOR } from '@/constants/records';
 import { normalizeText } from '@/lib/text';
 
-const SALT_NAMES = `acetato aspartato benzoato besilato brometo bromidrato carbonato cipionato
-	citrato cloreto cloridrato decanoato embonato enantato fosfato fumarato furoato glicinato
-	gliconato gluconato hidroxido lactato lisinato malato maleato mesilato nitrato oxalato oxido
-	palmitato pamoato propionato succinato sulfato tartarato tosilato undecilato valerato`.split(/\s+/);
+const SALT_NAMES = `
+	acetato aspartato benzoato besilato brometo bromidrato carbonato cipionato citrato cloreto
+	cloridrato decanoato embonato enantato fosfato fumarato furoato glicinato gliconato gluconato
+	hidroxido lactato lisinato malato maleato mesilato nitrato oxalato oxido palmitato pamoato
+	propionato succinato sulfato tartarato tosilato undecilato valerato
+`.match(/\w+/g);
 
 /** Normalized words that name the form of an ingredient instead of the ingredient. */
 const FORM_WORD_PATTERNS = [
