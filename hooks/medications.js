@@ -1,29 +1,18 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { listCurrentDoses, getLastTakenDose } from '@/db/doses';
-import { getMedication, listMedications, listStockLevels } from '@/db/medications';
+import { listMedicationOverviews } from '@/db/medicationOverviews';
+import { getMedication } from '@/db/medications';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { getNextDose, isMedicationFinished } from '@/lib/schedule';
 
 const RESOURCES = ['medications', 'doseEvents'];
-
-async function listOverviews(db, now) {
-	const storedDoses = await listCurrentDoses(db, now);
-	const stockLevels = await listStockLevels(db, now);
-	return (await listMedications(db)).map((medication) => ({
-		medication,
-		state: isMedicationFinished(medication, now) ? 'finished' : medication.status,
-		nextDoseAt: getNextDose(medication, now, storedDoses)?.scheduledAt ?? null,
-		stockLevel: stockLevels.find((level) => level.medication.id === medication.id) ?? null,
-	}));
-}
 
 /** Queries `{medication, state, nextDoseAt, stockLevel}` for every medication, as of `now`. */
 export function useMedicationOverviews(now, select) {
 	return useDatabaseQuery({
 		queryKey: ['medicationOverviews', now.getTime()],
 		resources: RESOURCES,
-		read: (db) => listOverviews(db, now),
+		read: (db) => listMedicationOverviews(db, now),
 		// The key changes each minute, and an earlier one is never used again.
 		placeholderData: keepPreviousData,
 		gcTime: 0,

@@ -27,7 +27,8 @@ export function getDoseState(dose, now) {
  * Groups the scheduled `doses` of `getTodayRange` by time, and adds each one's `state`. Last
  * night's dose stays while it is pending, and after it is recorded today, so that it can be undone.
  *
- * @returns {{scheduledAt: number, isYesterday: boolean, doses: object[]}[]}
+ * @returns {{scheduledAt: number, isYesterday: boolean, isElapsed: boolean, doses: object[]}[]}
+ *   `isElapsed` is whether the time for taking the group's doses has ended.
  */
 export function groupTodayDoses(doses, now) {
 	const dayStartAt = startOfDay(now).getTime();
@@ -39,7 +40,13 @@ export function groupTodayDoses(doses, now) {
 		const isCarriedOver = getDoseStatus(dose, now) === 'pending' || dose.recordedAt >= dayStartAt;
 		if (dose.isAsNeeded || (isYesterday && !isCarriedOver)) continue;
 
-		const group = groupByTime.get(scheduledAt) ?? { scheduledAt, isYesterday, doses: [] };
+		const isElapsed = scheduledAt < getMissedCutoff(now);
+		const group = groupByTime.get(scheduledAt) ?? {
+			scheduledAt,
+			isYesterday,
+			isElapsed,
+			doses: [],
+		};
 		group.doses.push({ ...dose, state: getDoseState(dose, now) });
 		groupByTime.set(scheduledAt, group);
 	}

@@ -4,7 +4,7 @@ import Badge from '@/components/ui/Badge';
 import PendingSyncMarker from '@/components/ui/PendingSyncMarker';
 import { formatTime } from '@/lib/format';
 
-const STYLE_BY_STATE = {
+export const STYLE_BY_STATE = {
 	due: { tone: 'tint', icon: 'alarm' },
 	snoozed: { tone: 'caution', icon: 'time' },
 	taken: { tone: 'success', icon: 'checkmark-circle' },

@@ -3,26 +3,45 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import TextField from '@/components/fields/TextField';
+import ChangeStartField from '@/components/medicationForm/ChangeStartField';
 import NameField from '@/components/medicationForm/NameField';
 import ScheduleFields from '@/components/medicationForm/ScheduleFields';
-import ScheduleReview from '@/components/medicationForm/ScheduleReview';
 import StockFields from '@/components/medicationForm/StockFields';
+import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import FormScreen from '@/components/ui/FormScreen';
 import { useServices } from '@/context/DependenciesProvider';
+import { formatMedicationName } from '@/lib/doseFormat';
 import { getEmptyFormValues, toFormValues } from '@/lib/medicationForm';
+import { hasScheduleChanged } from '@/lib/schedule';
 import { previewScheduleChange } from '@/lib/scheduleChange';
+import { describeSchedule } from '@/lib/scheduleDescription';
 import { createMedicationSchema } from '@/schemas/medication';
 
 /** Creates a medication, or edits the one in `edited` (the data of `useEditedMedication`). */
 export default function MedicationForm({ edited, now }) {
 	const { t } = useTranslation();
 	const { medications } = useServices();
+	const requestConfirmation = useConfirmation();
 	const form = useForm({
 		resolver: zodResolver(createMedicationSchema(now)),
 		defaultValues: edited ? toFormValues(edited.medication, now) : getEmptyFormValues(now),
 	});
 
-	function saveEdit(values) {
+	function confirmSchedule(values) {
+		return requestConfirmation({
+			title: t('medications.form.review.title'),
+			message: `${formatMedicationName(values.name, values.strength)}: ${describeSchedule(values, now)}`,
+			confirmLabel: t('medications.form.review.confirm'),
+			cancelLabel: t('medications.form.review.cancel'),
+		});
+	}
+
+	async function saveNewMedication(values) {
+		if (!(await confirmSchedule(values))) return false;
+		return medications.createMedication(values);
+	}
+
+	async function saveEdit(values) {
 		const { medication, storedDoses } = edited;
 		const changeStart = form.getValues('changeStart');
 		const isTodayAffected = previewScheduleChange(medication, values, storedDoses, now) !== null;
@@ -30,6 +49,7 @@ export default function MedicationForm({ edited, now }) {
 			form.setError('changeStart', { message: t('medications.errors.changeStartRequired') });
 			return false;
 		}
+		if (hasScheduleChanged(medication, values) && !(await confirmSchedule(values))) return false;
 		const startsTomorrow = isTodayAffected && changeStart === 'tomorrow';
 		return medications.updateMedication(medication.id, values, { startsTomorrow });
 	}
@@ -38,7 +58,7 @@ export default function MedicationForm({ edited, now }) {
 		<FormScreen
 			title={t(edited ? 'medications.form.editTitle' : 'medications.form.newTitle')}
 			form={form}
-			onSubmit={edited ? saveEdit : medications.createMedication}
+			onSubmit={edited ? saveEdit : saveNewMedication}
 		>
 			<NameField />
 			<TextField
@@ -51,7 +71,7 @@ export default function MedicationForm({ edited, now }) {
 			<ScheduleFields />
 			{!edited && <StockFields />}
 			<TextField name="notes" isOptional multiline label={t('common.notes')} />
-			<ScheduleReview edited={edited} now={now} />
+			{edited && <ChangeStartField edited={edited} now={now} />}
 		</FormScreen>
 	);
 }

@@ -18,6 +18,7 @@ export default function OverflowMenu({ name, actions }) {
 	return (
 		<DropdownMenu.Root>
 			<DropdownMenu.Trigger
+				role="button"
 				aria-label={t('common.moreOptions', { name })}
 				className="h-12 w-12 items-center justify-center active:opacity-60"
 			>

@@ -5,7 +5,7 @@ import {
 	fillMedicationForm,
 	listDoses,
 	renderWithMedications,
-	saveForm,
+	saveSchedule,
 } from '@/test/helpers/medications';
 import { renderApp } from '@/test/helpers/renderApp';
 
@@ -20,7 +20,7 @@ test('a new account is invited to add its first medication', async () => {
 test('a new medication is reminded at its time, and Taken on the notification records the dose', async () => {
 	const app = await renderApp({ now: '2027-01-07 07:00' });
 	await fillMedicationForm({ name: 'Losartana', times: ['08:00', '20:00'] });
-	await saveForm();
+	await saveSchedule();
 	await waitFor(() => expect(app.notifier.getScheduled()).not.toEqual([]));
 
 	app.clock.setTime('2027-01-07 08:00');

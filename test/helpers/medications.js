@@ -49,6 +49,13 @@ export async function saveForm() {
 	await waitUntilTextIsAbsent('Salvar');
 }
 
+/** Saves the medication form and confirms the schedule that it reads back. */
+export async function saveSchedule() {
+	await pressButton('Salvar');
+	await pressButton('Está certo');
+	await waitUntilTextIsAbsent('Salvar');
+}
+
 /** Returns every stored dose, with its local `dateTime`. */
 export async function listDoses({ database, clock }) {
 	const doses = await database.read((db) => listDosesBetween(db, 0, Number.MAX_SAFE_INTEGER));

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -8,6 +6,7 @@ import { createServices } from '@/services';
 import { createFakeClock } from '@/test/fakes/clock';
 import FakeDateTimeDialog from '@/test/fakes/DateTimeDialog';
 import { createTestDependencies } from '@/test/helpers/dependencies';
+import { createCredentials } from '@/test/helpers/emulatorRequests';
 
 const runningApps = new Set();
 
@@ -37,7 +36,7 @@ export async function renderApp({ route = '/', now, isSignedIn = true, seed, ...
 		...overrides,
 	});
 	const services = createServices(dependencies);
-	const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+	const credentials = createCredentials();
 	const app = { ...dependencies, services, credentials };
 	runningApps.add(app);
 

@@ -14,6 +14,7 @@ import {
 	listDoses,
 	renderWithMedications,
 	saveForm,
+	saveSchedule,
 } from '@/test/helpers/medications';
 import { renderApp, restartApp } from '@/test/helpers/renderApp';
 
@@ -42,16 +43,17 @@ describe('a new medication', () => {
 		});
 		await pressControl('checkbox', 'Sexta');
 		await pressControl('checkbox', 'Segunda');
+		await pressButton('Salvar');
 
 		expect(
-			screen.getByText('½ comprimido às 08:00 e 20:00, só segunda e sexta.'),
+			await screen.findByText('½ comprimido às 08:00 e 20:00, só segunda e sexta.'),
 		).toBeOnTheScreen();
 	});
 
 	test('takes its active ingredients from the catalog', async () => {
 		await fillMedicationForm({ name: 'diovan h', times: ['08:00'] });
 		await pressButton(/^Diovan HCT/);
-		await saveForm();
+		await saveSchedule();
 
 		expect(await app.database.read(listMedications)).toMatchObject([
 			{ name: 'Diovan HCT', ingredient: 'Hidroclorotiazida; Valsartana' },
@@ -110,7 +112,7 @@ describe('an edit', () => {
 	])('of a time that starts "%s" leaves one dose a day', async (start, expectedDateTimes) => {
 		await pickDateTime('Horário 1', '17:50');
 		await pressControl('radio', start);
-		await saveForm();
+		await saveSchedule();
 
 		const doses = await listDoses(app);
 		expect(doses.slice(0, 2).map(({ dateTime }) => dateTime)).toEqual(expectedDateTimes);

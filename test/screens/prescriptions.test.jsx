@@ -15,6 +15,7 @@ import {
 	listDoses,
 	renderWithMedications,
 	saveForm,
+	saveSchedule,
 } from '@/test/helpers/medications';
 import { renderApp } from '@/test/helpers/renderApp';
 import { linkPharmacy } from '@/test/helpers/sharing';
@@ -25,7 +26,7 @@ describe('an as-needed medication', () => {
 	beforeEach(async () => {
 		app = await renderApp({ now: '2027-01-07 15:30' });
 		await fillMedicationForm({ name: 'Dipirona', kind: 'Só quando precisar' });
-		await saveForm();
+		await saveSchedule();
 	});
 
 	test('has no reminder', async () => {
@@ -57,7 +58,7 @@ describe('a course every 8 hours for 7 days', () => {
 		await pressControl('radio', '8 em 8');
 		await typeText('Por quantos dias', '7');
 		await pickDateTime('Hora da primeira dose', '14:00');
-		await saveForm();
+		await saveSchedule();
 	});
 
 	test('has exactly 21 doses', async () => {
@@ -86,7 +87,7 @@ test('a medication with an amount per time has the right amount in each reminder
 	await pressControl('checkbox', 'A quantidade muda conforme o horário');
 	await typeText('Quantidade no horário 1', '20');
 	await typeText('Quantidade no horário 2', '10');
-	await saveForm();
+	await saveSchedule();
 
 	const [morning, night] = await listDoseReminders(app);
 	expect([morning.body, night.body]).toEqual([
@@ -103,7 +104,7 @@ test('a medication every other day keeps its interval across the end of a month'
 		kind: 'Dia sim, dia não ou outro intervalo',
 		times: ['18:00'],
 	});
-	await saveForm();
+	await saveSchedule();
 
 	expect((await listDoses(app)).slice(0, 3)).toMatchObject([
 		{ dateTime: '2027-01-29 18:00', doseAmount: 0.5 },
@@ -117,7 +118,7 @@ test('30 tablets at 2 a day last 15 days', async () => {
 	await fillMedicationForm({ name: 'Losartana', times: ['08:00', '20:00'] });
 	await pressControl('checkbox', 'Avisar quando estiver acabando');
 	await typeText('Quanto você tem agora', '30');
-	await saveForm();
+	await saveSchedule();
 
 	await pressButton(/^Losartana/);
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import DoseRow from '@/components/today/DoseRow';
 import * as doseFormat from '@/lib/doseFormat';
 import {
 	chooseMenuAction,
@@ -10,7 +11,10 @@ import {
 import { listDoses, renderWithMedications, saveForm } from '@/test/helpers/medications';
 import { restartApp } from '@/test/helpers/renderApp';
 
-afterEach(() => jest.restoreAllMocks());
+// The real component, with its renders recorded.
+jest.mock('@/components/today/DoseRow', () =>
+	jest.fn(jest.requireActual('@/components/today/DoseRow').default),
+);
 
 test.each([
 	['Tomei', 'Tomada às 08:05'],
@@ -126,30 +130,40 @@ test('taking a dose does not render the other time groups again', async () => {
 		medications: [{ times: ['08:00'] }, { name: 'Sinvastatina', times: ['22:00'] }],
 	});
 	await app.services.sync.syncNow();
+	await screen.findByText('Sinvastatina 50 mg');
+	// The snooze appears after a refetch, which also brings the acknowledged uploads.
 	await pressButton('Adiar 10 min: Losartana das 08:00');
 	await screen.findByText('Adiada até 08:15');
-	// With reminders stopped, only a rendering dose row formats a medication name.
-	await app.services.reminders.stop();
-	const formatSpy = jest.spyOn(doseFormat, 'formatMedicationName');
+	DoseRow.mockClear();
 
 	await pressButton('Tomei: Losartana das 08:00');
 	await screen.findByText('Tomada às 08:05');
 
-	expect(new Set(formatSpy.mock.calls.map(([name]) => name))).toEqual(new Set(['Losartana']));
+	const renderedNames = DoseRow.mock.calls.map(([{ dose }]) => dose.medicationName);
+	expect(new Set(renderedNames)).toEqual(new Set(['Losartana']));
 });
 
 test('after a screen throws, the error boundary leads back to Today', async () => {
 	await renderWithMedications({ now: '2027-01-07 08:05', route: '/medications' });
 	await screen.findByText('Losartana 50 mg');
-	jest.spyOn(console, 'error').mockImplementation(() => {});
+	const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
 	const formatSpy = jest.spyOn(doseFormat, 'formatMedicationName').mockImplementation(() => {
 		throw new Error('Injected render failure');
 	});
 	await pressButton(/^Losartana 50 mg/);
 	await screen.findByText('Algo deu errado');
 	formatSpy.mockRestore();
+	consoleSpy.mockRestore();
 
 	await pressButton('Ir para o início');
 
 	expect(await screen.findByText('Está na hora')).toBeOnTheScreen();
+});
+
+test('an earlier group is collapsed to its counts, and expands on a tap', async () => {
+	await renderWithMedications({ now: '2027-01-07 20:05', medications: [{}, { name: 'Glifage' }] });
+
+	await pressButton('08:00: 2 esquecidas');
+
+	expect(screen.getAllByText('Esquecida')).toHaveLength(2);
 });
