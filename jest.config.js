@@ -17,6 +17,13 @@ function createPlatformProject(platform) {
 		// `clearImmediate`, which corrupts Node's queue and stalls every following test.
 		// A fake interval would never fire, which would freeze `useNow` on the first screen.
 		fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate', 'setInterval', 'clearInterval'] },
+		// Tests run what Metro builds: the React Compiler's output can fail where its input does not.
+		transform: {
+			'\\.[jt]sx?$': [
+				'babel-jest',
+				{ caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+			],
+		},
 		transformIgnorePatterns: [
 			'/node_modules/(?!(react-native|@react-native|expo|@expo|@rn-primitives|@sentry/react-native|@shopify/flash-list|standard-navigation))',
 			'/node_modules/react-native-reanimated/plugin/',
@@ -26,17 +33,19 @@ function createPlatformProject(platform) {
 	};
 }
 
+const nodeProject = { moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' }, modulePathIgnorePatterns };
+
 module.exports = {
 	testTimeout: 120_000,
 	projects: [
 		{
+			...nodeProject,
 			displayName: 'node',
 			testMatch: ['**/*.test.js'],
-			testPathIgnorePatterns: ['/node_modules/', '<rootDir>/device/'],
-			moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-			modulePathIgnorePatterns,
+			testPathIgnorePatterns: ['/node_modules/', '<rootDir>/device/', '<rootDir>/test/browser/'],
 		},
 		createPlatformProject('android'),
 		createPlatformProject('ios'),
+		{ ...nodeProject, displayName: 'browser', testMatch: ['<rootDir>/test/browser/*.test.js'] },
 	],
 };

@@ -1,4 +1,4 @@
-// Runs inside `firebase emulators:exec`, which stops the emulators when this process exits.
+// `npm run dev [-- --lan]` runs this file. The emulators stop when it exits.
 import { spawn } from 'node:child_process';
 
 import { DEMO_PATIENT, DEMO_PHARMACY } from '@/dev/logins';
@@ -27,4 +27,4 @@ Dozelo is running. Ctrl-C stops everything.
 `);
 }
 
-serveApp(process.argv[2]);
+serveApp(process.argv.includes('--lan') ? '--lan' : '--localhost');

@@ -1,4 +1,6 @@
-// `npm run dev [-- --lan]`: checks the prerequisites, then runs serve.js inside the emulators.
+// Usage: node scripts/runWithEmulators.js COMMAND [ARGUMENT...]
+// Starts the Firebase emulators, runs COMMAND, and stops them when it exits. With the argument
+// `--lan`, they also accept connections from the local network.
 const { execSync, spawn } = require('node:child_process');
 const fs = require('node:fs');
 
@@ -30,6 +32,10 @@ function writeLanConfig() {
 assertPrerequisites();
 execSync('npm run --silent build:functions', { stdio: 'inherit' });
 
+const [executable, ...commandArguments] = process.argv.slice(2);
+const command = [executable, ...commandArguments.map((argument) => JSON.stringify(argument))].join(
+	' ',
+);
 const isLan = process.argv.includes('--lan');
 const emulators = spawn(
 	'firebase',
@@ -38,7 +44,7 @@ const emulators = spawn(
 		'--project=demo-dozelo',
 		`--config=${isLan ? writeLanConfig() : 'firebase.json'}`,
 		'--log-verbosity=QUIET',
-		`node -r ./scripts/register.js dev/serve.js ${isLan ? '--lan' : '--localhost'}`,
+		command,
 	],
 	{ stdio: 'inherit', env: { ...process.env, METADATA_SERVER_DETECTION: 'none' } },
 );
