@@ -154,3 +154,18 @@ describe('concurrency', () => {
 		},
 	);
 });
+
+test('a redemption that is retried after its commit was applied returns its link', async () => {
+	const code = await createPendingCode(patient);
+	const runTransaction = firestore.runTransaction.bind(firestore);
+	const retrySpy = jest.spyOn(firestore, 'runTransaction').mockImplementation(async (callback) => {
+		await runTransaction(callback);
+		return runTransaction(callback);
+	});
+
+	const result = await attemptRedemption(code, pharmacy.pharmacyId);
+	retrySpy.mockRestore();
+
+	expect(result).toBe('linked');
+	expect(await listStatuses(pharmacyLinks, patient)).toEqual(['active']);
+});

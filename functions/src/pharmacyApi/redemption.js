@@ -41,14 +41,20 @@ export async function redeemCode({ pharmacyId, body: { code, customerId }, now }
 	const userId = await findCodeOwner(pharmacyId, code, now);
 	if (!userId) throw createInvalidCodeProblem();
 
-	return runSharingTransaction(userId, (transaction, { pendingCodes, openConsents: [consent] }) => {
+	const linkReference = pharmacyLinks.doc();
+	return runSharingTransaction(userId, (transaction, state) => {
 		// A concurrent request may have used, replaced or revoked the code.
-		if (!pendingCodes.some(({ id }) => id === code)) throw createInvalidCodeProblem();
+		const isPending = state.pendingCodes.some(({ id }) => id === code);
+		// The SDK also retries a commit that was applied but whose response was lost.
+		const isRetry = state.activeLinks.some(({ id }) => id === linkReference.id);
+		if (!isPending && !isRetry) throw createInvalidCodeProblem();
 
-		const linkReference = pharmacyLinks.doc();
+		const [consent] = state.openConsents;
 		const link = { userId, pharmacyId, consentId: consent.id, customerId, status: 'active' };
-		transaction.update(connectionCodes.doc(code), { status: 'used' });
-		transaction.create(linkReference, { ...link, linkedAt: now, revokedAt: null });
+		if (isPending) {
+			transaction.update(connectionCodes.doc(code), { status: 'used' });
+			transaction.create(linkReference, { ...link, linkedAt: now, revokedAt: null });
+		}
 		return {
 			...link,
 			linkId: linkReference.id,
