@@ -6,6 +6,7 @@ import {
 	calculateCourseBounds,
 	getDoseDateTime,
 	isDosePending,
+	isInSchedule,
 	iterateDateTimes,
 	iteratePendingDoses,
 	toDateTime,
@@ -76,4 +77,18 @@ export function recalculateCourseBounds(previous, next, now) {
 	const remainingCount = countRemainingDoses(before, previous.doses, now) + addedCount;
 	const unbounded = { ...after, courseStart, courseEnd: null };
 	return { courseStart, courseEnd: findCourseEnd(unbounded, next.doses, remainingCount, now) };
+}
+
+/**
+ * Returns the `courseEnd` that replaces the undone `dose`, or `null` if none is needed. A dose that
+ * was recorded before a change of times counted toward the course, and its undo cancels it.
+ */
+export function getCourseEndAfterUndo(medication, dose) {
+	if (!medication?.courseEnd || !dose.deletedAt || dose.isAsNeeded) return null;
+	if (isInSchedule(medication, getDoseDateTime(dose))) return null;
+	const { courseEnd } = medication;
+	for (const dateTime of iterateDateTimes({ ...medication, courseEnd: null }, courseEnd)) {
+		if (dateTime > courseEnd) return dateTime;
+	}
+	return null;
 }

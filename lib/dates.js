@@ -26,3 +26,8 @@ export function parseLocalDateTime(dateString, timeString, now) {
 	date.setHours(hours, minutes, 0, 0);
 	return date;
 }
+
+/** Returns the instant of `now`, or one after `previous` (nullable) if the clock is behind it. */
+export function getNextTimestamp(previous, now) {
+	return Math.max(now.getTime(), (previous ?? 0) + 1);
+}

@@ -119,13 +119,14 @@ export function isMedicationStopped(medication) {
 }
 
 /**
- * The dose generator. Yields the doses of `medication` at or after both `startAt` and its
- * `scheduleEffectiveAt`, in order, in the time zone of `now`. The sequence can be infinite. It is
- * empty for a paused, deleted or as-needed medication.
+ * The dose generator. Yields the doses of `medication` from `startAt`, in order, in the time zone of
+ * `now`. None precedes `scheduleStart` or, without it, `scheduleEffectiveAt`. The sequence can be
+ * infinite. It is empty for a paused, deleted or as-needed medication.
  */
 export function* iterateDoses(medication, startAt, now) {
 	if (isMedicationStopped(medication)) return;
-	const firstAt = Math.max(startAt, medication.scheduleEffectiveAt ?? startAt);
+	const { scheduleStart, scheduleEffectiveAt = startAt } = medication;
+	const firstAt = scheduleStart ? startAt : Math.max(startAt, scheduleEffectiveAt);
 	const schedule = addCourseBounds(medication, now);
 	for (const dateTime of iterateDateTimes(schedule, toDateTime(firstAt, now))) {
 		const dose = createDose(medication, dateTime, now);

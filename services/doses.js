@@ -5,6 +5,8 @@ import { findDoses } from '@/db/doses';
 import { requireMedication } from '@/db/medications';
 import { findRecord, insertRecord, updateRecord } from '@/db/records';
 import { doseEvents, medications } from '@/db/tables';
+import { getCourseEndAfterUndo } from '@/lib/course';
+import { getNextTimestamp } from '@/lib/dates';
 import { getUndoChanges } from '@/lib/reconciliation';
 import { getDoseDetails, isDosePending } from '@/lib/schedule';
 import { reconcileStoredDoses } from '@/services/reconciliation';
@@ -13,19 +15,32 @@ const SNOOZE_MS = 10 * MINUTE_MS;
 /** A reminder for an older dose, snoozed from a stale notification, would invite a double dose. */
 const MAX_SNOOZE_AGE_MS = DAY_MS;
 
-/** Exceeds the previous value even when the clock is behind, so that the action wins a merge. */
-const getNextRecordedAt = (dose, now) => Math.max(now.getTime(), dose.recordedAt + 1);
-
 function resolveActedAt(actedAt, now) {
 	if (actedAt > now.getTime()) throw new RangeError(`actedAt ${actedAt} is in the future.`);
 	return actedAt ?? now.getTime();
 }
 
+async function undoStoredDose(db, id, now) {
+	const dose = await findRecord(db, doseEvents, id);
+	if (!dose || dose.deletedAt || dose.status === 'pending') return false;
+	const medication = await findRecord(db, medications, dose.medicationId);
+	const recordedAt = getNextTimestamp(dose.recordedAt, now);
+	const changes = { ...getUndoChanges(medication, dose, now), recordedAt };
+	const undoneDose = await updateRecord(db, doseEvents, id, changes, now);
+
+	const courseEnd = getCourseEndAfterUndo(medication, undoneDose);
+	if (courseEnd) {
+		const scheduleUpdatedAt = getNextTimestamp(medication.scheduleUpdatedAt, now);
+		await updateRecord(db, medications, medication.id, { courseEnd, scheduleUpdatedAt }, now);
+	}
+	return true;
+}
+
 export function createDoseService({ database, clock, generateId, events }) {
 	/** Runs `callback(db, now)` in a transaction, and emits a change if its result is truthy. */
-	async function writeDoses(callback) {
+	async function writeDoses(callback, resources = ['doseEvents']) {
 		const result = await database.write((db) => callback(db, clock.getNow()));
-		if (result) events.emit('recordsChanged', { resources: ['doseEvents'], origin: 'local' });
+		if (result) events.emit('recordsChanged', { resources, origin: 'local' });
 		return result;
 	}
 
@@ -63,7 +78,7 @@ export function createDoseService({ database, clock, generateId, events }) {
 				return {
 					status,
 					actedAt: resolveActedAt(actedAt, now),
-					recordedAt: getNextRecordedAt(dose, now),
+					recordedAt: getNextTimestamp(dose.recordedAt, now),
 					snoozedUntil: null,
 					deletedAt: null,
 				};
@@ -75,16 +90,7 @@ export function createDoseService({ database, clock, generateId, events }) {
 		 * schedule change would have cancelled.
 		 */
 		async undoDose(id) {
-			await writeDoses(async (db, now) => {
-				const dose = await findRecord(db, doseEvents, id);
-				if (!dose || dose.deletedAt || dose.status === 'pending') return false;
-				const medication = await findRecord(db, medications, dose.medicationId);
-				const changes = {
-					...getUndoChanges(medication, dose, now),
-					recordedAt: getNextRecordedAt(dose, now),
-				};
-				return updateRecord(db, doseEvents, id, changes, now);
-			});
+			await writeDoses((db, now) => undoStoredDose(db, id, now), ['doseEvents', 'medications']);
 		},
 
 		/**

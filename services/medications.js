@@ -12,6 +12,7 @@ import { insertRecord, updateRecord } from '@/db/records';
 import { medications } from '@/db/tables';
 import { getMissedCutoff } from '@/lib/adherence';
 import { recalculateCourseBounds } from '@/lib/course';
+import { getNextTimestamp } from '@/lib/dates';
 import {
 	calculateCourseBounds,
 	getScheduleStartValues,
@@ -33,10 +34,17 @@ function getInitialEffectiveAt({ firstDoseAt }, now) {
 	return isFirstDoseDue ? firstDoseAt : now.getTime();
 }
 
+/** A change that waits for tomorrow keeps waiting, or today would get both schedules. */
+function getStatusChangeStart({ scheduleEffectiveAt, scheduleStart }, now) {
+	const startValues = getScheduleStartValues(now.getTime(), now);
+	const hasStarted =
+		scheduleEffectiveAt <= now.getTime() || scheduleStart <= startValues.scheduleStart;
+	return hasStarted ? startValues : { scheduleEffectiveAt, scheduleStart };
+}
+
 /** `stockCountedAt` also advances when `stockAmount` is `null`, because it orders a merge. */
 function getStockChanges(medication, stockAmount, now) {
-	const stockCountedAt = Math.max(now.getTime(), (medication.stockCountedAt ?? 0) + 1);
-	return { stockAmount, stockCountedAt };
+	return { stockAmount, stockCountedAt: getNextTimestamp(medication.stockCountedAt, now) };
 }
 
 async function getCourseState(db, medication, now) {
@@ -49,7 +57,7 @@ async function getCourseState(db, medication, now) {
 
 /** Returns the schedule `changes` with the fields that derive from them. */
 async function prepareScheduleChange(db, medication, changes, now) {
-	const scheduleUpdatedAt = Math.max(now.getTime(), medication.scheduleUpdatedAt + 1);
+	const scheduleUpdatedAt = getNextTimestamp(medication.scheduleUpdatedAt, now);
 	const changedMedication = { ...medication, ...changes, scheduleUpdatedAt };
 
 	const previous = await getCourseState(db, medication, now);
@@ -86,9 +94,7 @@ export function createMedicationService({ database, clock, generateId, events })
 	function setStatus(id, status) {
 		return editMedication(id, (db, medication, now) => {
 			if (medication.status === status) return {};
-			// A change that waits for tomorrow keeps waiting, or today would get both schedules.
-			const isWaiting = medication.scheduleEffectiveAt > now.getTime();
-			const startValues = isWaiting ? {} : getScheduleStartValues(now.getTime(), now);
+			const startValues = getStatusChangeStart(medication, now);
 			return prepareScheduleChange(db, medication, { status, ...startValues }, now);
 		});
 	}

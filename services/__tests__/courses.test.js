@@ -110,9 +110,26 @@ describe('on the third day', () => {
 		expect(await listDosesAfterCourse()).toHaveLength(expectedCount);
 	});
 
+	test('a dose that is undone after a change of times is replaced at the end', async () => {
+		const dose = await phone.takeDose('2027-01-09 22:00');
+		await phone.medications.updateMedication(id, ONE_HOUR_LATER);
+		await phone.doses.undoDose(dose.id);
+
+		expect(await listDosesAfterCourse()).toHaveLength(21);
+	});
+
 	test('a pause postpones the remaining doses', async () => {
 		await phone.medications.pauseMedication(id);
 		phone.clock.setTime('2027-01-20 12:00');
+		await phone.medications.resumeMedication(id);
+
+		expect(await listDosesAfterCourse()).toHaveLength(21);
+	});
+
+	test('a resume after travel to the east, while a change waits, keeps 21 doses', async () => {
+		await phone.medications.pauseMedication(id);
+		await phone.medications.updateMedication(id, ONE_HOUR_LATER, { startsTomorrow: true });
+		phone.clock.setTimeZone('Asia/Tokyo');
 		await phone.medications.resumeMedication(id);
 
 		expect(await listDosesAfterCourse()).toHaveLength(21);

@@ -179,6 +179,14 @@ describe('in another time zone', () => {
 		expect(await phone.findDose(`${TODAY} 11:30`)).toBeNull();
 	});
 
+	test('a change that starts tomorrow adds no dose tonight', async () => {
+		await updateMedication({ times: ['23:30'] }, { startsTomorrow: true });
+		phone.clock.setTimeZone('America/Manaus');
+		await phone.doses.reconcileDoses();
+
+		expect(await phone.findDose(`${TODAY} 23:30`)).toBeNull();
+	});
+
 	test('a resume restores a dose whose instant in the old zone has passed', async () => {
 		await pauseMedication();
 		phone.clock.setTimeZone('America/Manaus');
