@@ -22,27 +22,54 @@ function formatDoseLine({ medicationName, strength, doseAmount, doseUnit }) {
 	});
 }
 
-/**
- * Returns the notification that lists `doses`.
- *
- * @param {{kind: 'dose' | 'followUp', id: string, fireAt: number, doses: object[]}} group
- * @returns {Notification}
- */
-export function buildDoseNotification({ kind, id, fireAt, doses }, settings, now) {
-	const count = doses.length;
-	const times = new Set(doses.map((dose) => formatTime(constructFrom(now, dose.scheduledAt))));
+function buildDoseText({ kind, times, details }, settings) {
+	const count = details.length;
 	const doseList = settings.hasMedicationNames
-		? doses.map(formatDoseLine).join('\n')
+		? details.map(formatDoseLine).join('\n')
 		: t('reminders.hiddenNames', { count });
 	return {
-		id,
-		kind,
-		fireAt,
-		title: t(`reminders.${kind}.title`, { count, time: formatList([...times]) }),
+		title: t(`reminders.${kind}.title`, { count, time: formatList(times) }),
 		body: t(`reminders.${kind}.body`, { doseList }),
-		category: count === 1 ? 'dose' : 'doseGroup',
-		data: { route: '/', doseIds: doses.map((dose) => dose.id) },
 	};
+}
+
+/** Returns everything that the text of a group's notification depends on. */
+function getDoseTextInput({ kind, doses }, now) {
+	return {
+		kind,
+		times: [...new Set(doses.map((dose) => formatTime(constructFrom(now, dose.scheduledAt))))],
+		details: doses.map(({ medicationName, strength, doseAmount, doseUnit }) => ({
+			medicationName,
+			strength,
+			doseAmount,
+			doseUnit,
+		})),
+	};
+}
+
+/**
+ * Returns a notification for each of `groups`, which lists its doses. Each distinct text is built
+ * once: the same ones recur daily, and translating them all takes half of a plan's time.
+ *
+ * @param {{kind: 'dose' | 'followUp', id: string, fireAt: number, doses: object[]}[]} groups
+ * @returns {Notification[]}
+ */
+export function buildDoseNotifications(groups, settings, now) {
+	const textByKey = new Map();
+	return groups.map((group) => {
+		const { kind, id, fireAt, doses } = group;
+		const input = getDoseTextInput(group, now);
+		const key = JSON.stringify(input);
+		if (!textByKey.has(key)) textByKey.set(key, buildDoseText(input, settings));
+		return {
+			id,
+			kind,
+			fireAt,
+			...textByKey.get(key),
+			category: doses.length === 1 ? 'dose' : 'doseGroup',
+			data: { route: '/', doseIds: doses.map((dose) => dose.id) },
+		};
+	});
 }
 
 /** @returns {Notification} */

@@ -10,7 +10,7 @@ import { parseLocalDateTime, toDateString } from '@/lib/dates';
 import { groupBy, takeFirst } from '@/lib/iterables';
 import {
 	buildAppointmentNotification,
-	buildDoseNotification,
+	buildDoseNotifications,
 	buildLowStockNotification,
 	buildOpenAppNotification,
 } from '@/lib/reminderContent';
@@ -61,10 +61,11 @@ function planDoseNotifications(state, isUndelivered, now) {
 
 	const reminders = groupDoses('dose', doses, getDueAt).filter(isUndelivered);
 	const followUps = groupDoses('followUp', followUpDoses, getFollowUpAt).filter(isUndelivered);
-	return [
+	const groups = [
 		...reminders.slice(0, MAX_NOTIFICATION_COUNT + 1),
 		...followUps.slice(0, MAX_FOLLOW_UP_COUNT),
-	].map((group) => buildDoseNotification(group, state.settings, now));
+	];
+	return buildDoseNotifications(groups, state.settings, now);
 }
 
 function planAppointmentNotifications({ appointments, settings }, now) {
