@@ -39,8 +39,6 @@ export function useAppointment(id) {
 	return useDatabaseQuery({
 		queryKey: ['appointments', 'record', id],
 		resources,
-		// A form reads its initial values once, so it must not start from a stale cached row.
-		gcTime: 0,
 		read: (db) => findRecord(db, appointmentsTable, id),
 	});
 }

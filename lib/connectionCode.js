@@ -2,7 +2,7 @@ import { DAY_MS } from '@/constants/time';
 
 /** A–Z and 2–9 without I and O, which are misread as 1 and 0. */
 export const CONNECTION_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-export const CONNECTION_CODE_LENGTH = 8;
+const CONNECTION_CODE_LENGTH = 8;
 export const CONNECTION_CODE_LIFETIME_MS = DAY_MS;
 
 const CONNECTION_CODE_PATTERN = new RegExp(

@@ -17,7 +17,7 @@ import {
 import { iteratePendingDoses } from '@/lib/schedule';
 import { LOW_STOCK_DAY_COUNT } from '@/lib/stock';
 
-export const MAX_NOTIFICATION_COUNT = 60;
+const MAX_NOTIFICATION_COUNT = 60;
 const FOLLOW_UP_DELAY_MS = 30 * MINUTE_MS;
 /** A follow-up for every dose time would halve the number of days that the plan covers. */
 const MAX_FOLLOW_UP_COUNT = 8;

@@ -123,7 +123,7 @@ export function isMedicationStopped(medication) {
  * `now`. None precedes `scheduleStart` or, without it, `scheduleEffectiveAt`. The sequence can be
  * infinite. It is empty for a paused, deleted or as-needed medication.
  */
-export function* iterateDoses(medication, startAt, now) {
+function* iterateDoses(medication, startAt, now) {
 	if (isMedicationStopped(medication)) return;
 	const { scheduleStart, scheduleEffectiveAt = startAt } = medication;
 	const firstAt = scheduleStart ? startAt : Math.max(startAt, scheduleEffectiveAt);

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import ChoiceField from '@/components/fields/ChoiceField';
 import DateTimeField from '@/components/fields/DateTimeField';
+import MedicationName from '@/components/medications/MedicationName';
 import Card from '@/components/ui/Card';
 import FormScreen from '@/components/ui/FormScreen';
 import Text from '@/components/ui/Text';
 import { useServices } from '@/context/DependenciesProvider';
 import { useNow } from '@/hooks/useNow';
-import { formatDoseAmount, formatMedicationName } from '@/lib/doseFormat';
+import { formatDoseAmount } from '@/lib/doseFormat';
 import { formatRelativeDateTime } from '@/lib/format';
 import { toDateTime } from '@/lib/schedule';
 import { createDoseSchema } from '@/schemas/dose';
@@ -39,7 +40,7 @@ export default function DoseForm({ dose }) {
 			onSubmit={({ status, actedAt }) => doses.recordDoses([dose.id], status, { actedAt })}
 		>
 			<Card className="gap-1">
-				<Text variant="heading">{formatMedicationName(dose.medicationName, dose.strength)}</Text>
+				<MedicationName name={dose.medicationName} strength={dose.strength} />
 				<Text tone="muted">
 					{t('today.form.scheduledFor', {
 						amount: formatDoseAmount(dose.doseAmount, dose.doseUnit),

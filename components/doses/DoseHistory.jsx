@@ -7,6 +7,7 @@ import AdherenceCard from '@/components/doses/AdherenceCard';
 import DoseCalendar from '@/components/doses/DoseCalendar';
 import DoseStateBadge from '@/components/doses/DoseStateBadge';
 import { useDoseActions } from '@/components/doses/useDoseActions';
+import MedicationName from '@/components/medications/MedicationName';
 import Button from '@/components/ui/Button';
 import ListScreen from '@/components/ui/ListScreen';
 import QueryContent from '@/components/ui/QueryContent';
@@ -14,7 +15,7 @@ import RecordCard from '@/components/ui/RecordCard';
 import Text from '@/components/ui/Text';
 import { useMonthDoses } from '@/hooks/doses';
 import { buildCalendarWeeks, filterDosesByDay } from '@/lib/doseCalendar';
-import { formatDoseAmount, formatMedicationName } from '@/lib/doseFormat';
+import { formatDoseAmount } from '@/lib/doseFormat';
 import { capitalizeText, formatRelativeDateTime } from '@/lib/format';
 import { getDoseState } from '@/lib/todayDoses';
 
@@ -51,7 +52,7 @@ export default function DoseHistory({ medication, now }) {
 			title={t('medications.history.title')}
 			header={
 				<>
-					<Text variant="title">{formatMedicationName(medication.name, medication.strength)}</Text>
+					<MedicationName name={medication.name} strength={medication.strength} variant="title" />
 					{!medication.isAsNeeded && <AdherenceCard medicationId={medication.id} now={now} />}
 					<DoseCalendar
 						monthStart={monthStart}

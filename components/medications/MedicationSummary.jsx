@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import MedicationName from '@/components/medications/MedicationName';
 import Badge from '@/components/ui/Badge';
 import PendingSyncMarker from '@/components/ui/PendingSyncMarker';
 import Text from '@/components/ui/Text';
-import { formatMedicationName } from '@/lib/doseFormat';
 import { formatRelativeDateTime } from '@/lib/format';
 import { describeSchedule } from '@/lib/scheduleDescription';
 
@@ -11,7 +11,7 @@ export default function MedicationSummary({ overview: { medication, state, nextD
 	const { t } = useTranslation();
 	return (
 		<>
-			<Text variant="heading">{formatMedicationName(medication.name, medication.strength)}</Text>
+			<MedicationName name={medication.name} strength={medication.strength} />
 			<Text>{describeSchedule(medication, now)}</Text>
 			{nextDoseAt && (
 				<Text variant="caption" tone="muted">

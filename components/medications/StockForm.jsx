@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import ChoiceField from '@/components/fields/ChoiceField';
+import MedicationName from '@/components/medications/MedicationName';
 import StockAmountField from '@/components/medications/StockAmountField';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
@@ -11,7 +12,6 @@ import FormScreen from '@/components/ui/FormScreen';
 import Text from '@/components/ui/Text';
 import { useServices } from '@/context/DependenciesProvider';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { formatMedicationName } from '@/lib/doseFormat';
 import { describeStockLevel } from '@/lib/stockDescription';
 import { createStockSchema } from '@/schemas/stock';
 
@@ -36,7 +36,7 @@ export default function StockForm({ overview: { medication, stockLevel } }) {
 			onSubmit={({ stockAmount }) => medications.setStock(medication.id, stockAmount)}
 		>
 			<Card className="gap-1">
-				<Text variant="heading">{formatMedicationName(medication.name, medication.strength)}</Text>
+				<MedicationName name={medication.name} strength={medication.strength} />
 				<Text tone="muted">
 					{stockLevel ? describeStockLevel(stockLevel) : t('medications.stock.trackDescription')}
 				</Text>

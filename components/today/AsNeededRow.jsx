@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDoseActions } from '@/components/doses/useDoseActions';
+import MedicationName from '@/components/medications/MedicationName';
 import Button from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import OverflowMenu from '@/components/ui/OverflowMenu';
 import Text from '@/components/ui/Text';
 import { HOUR_MS } from '@/constants/time';
 import { useDoseMutation, useLastTakenDose } from '@/hooks/doses';
-import { formatDoseAmount, formatMedicationName } from '@/lib/doseFormat';
+import { formatDoseAmount } from '@/lib/doseFormat';
 import { formatRelativeDateTime } from '@/lib/format';
 
 /** A second record within this time may be a repeated tap. It is not a dosing interval. */
@@ -40,7 +41,7 @@ export default function AsNeededRow({ medication, now }) {
 		<View className="gap-2.5 py-3 pl-4">
 			<View className="flex-row">
 				<View accessible className="flex-1 gap-0.5">
-					<Text variant="label">{formatMedicationName(medication.name, medication.strength)}</Text>
+					<MedicationName name={medication.name} strength={medication.strength} variant="label" />
 					<Text tone="muted">{formatDoseAmount(medication.doseAmount, medication.doseUnit)}</Text>
 					{isSuccess && (
 						<Text>

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import DoseStateBadge from '@/components/doses/DoseStateBadge';
 import { useDoseActions } from '@/components/doses/useDoseActions';
+import MedicationName from '@/components/medications/MedicationName';
 import Button from '@/components/ui/Button';
 import OverflowMenu from '@/components/ui/OverflowMenu';
 import Text from '@/components/ui/Text';
-import { formatDoseAmount, formatMedicationName } from '@/lib/doseFormat';
+import { formatDoseAmount } from '@/lib/doseFormat';
 
 export default function DoseRow({ dose }) {
 	const { t } = useTranslation();
@@ -26,7 +27,7 @@ export default function DoseRow({ dose }) {
 			<View className="flex-row">
 				<View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
 					<View accessible className="max-w-full gap-0.5">
-						<Text variant="label">{formatMedicationName(dose.medicationName, dose.strength)}</Text>
+						<MedicationName name={dose.medicationName} strength={dose.strength} variant="label" />
 						<Text tone="muted">{formatDoseAmount(dose.doseAmount, dose.doseUnit)}</Text>
 						<DoseStateBadge dose={dose} />
 					</View>

@@ -26,7 +26,7 @@ export default function ConfirmationPrompt({
 			<AlertDialog.Portal>
 				<WindowOverlay>
 					<AlertDialog.Overlay className="absolute inset-0 items-center justify-center bg-black/60">
-						<AlertDialog.Content className="rounded-3xl bg-card">
+						<AlertDialog.Content className="rounded-3xl border border-separator bg-card">
 							<ScrollView
 								style={{ width: Math.min(width - 32, 420), maxHeight: height * 0.85, flexGrow: 0 }}
 							>
