@@ -14,8 +14,8 @@ import { t } from '@/locales';
 
 const resources = ['measurements'];
 
-/** The first page only has to fill the screen. Later pages are larger, to keep up with a scroll. */
-const getPageSize = (cursor) => (cursor ? 100 : 20);
+/** The first page renders below the charts, out of view, so it is small. */
+const getPageSize = (cursor) => (cursor ? 100 : 8);
 const flattenPages = ({ pages }) => pages.flat();
 
 export function useMeasurement(id) {

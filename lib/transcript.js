@@ -25,14 +25,18 @@ const MONTH =
  * number of a pressure, as "7h 13" does in "7h 13 por 8".
  */
 const UNRELATED_PHRASES = [
+	// Fixed phrases that the patterns below would misread.
 	`bom dia|meia hora|(?:meio dia|meia noite)(?: e ${MINUTES})?`,
+	// "07/01/2027", "15 de março", "dia 15"
 	'[0-9]+ / [0-9]+ / [0-9]{4}',
 	`(?:dia )?[0-9]+ de ${MONTH}(?: de [0-9]{4})?`,
 	`dia [0-3]?[0-9](?: / [0-9]+){0,2}`,
+	// "7:30", "7 horas e meia", "7 da manhã", "às 7"
 	`${HOUR} (?::|h) [0-5][0-9]`,
 	`${HOUR} (?:h|horas?) e ${MINUTES}`,
 	`(?<!${PRESSURE_SEPARATOR} )${HOUR}(?: e ${MINUTES})? da (?:manha|tarde|noite|madrugada)`,
 	`d?as ${HOUR}(?: e ${MINUTES})?`,
+	// "2 horas", "500 mg de", "20 de insulina", "tipo 2", "tomei losartana 50"
 	`${NUMBER} (?:h|horas?|min|minutos?|dias?|anos?|unidades?|ui|comprimidos?|gotas?|ml|g|gramas?|kg|quilos?|graus?)`,
 	`${NUMBER} (?:mg|miligramas) de(?! ${GLUCOSE_WORD}| manha| tarde| noite)`,
 	`${NUMBER} de insulina|(?<!a )insulina ${NUMBER}`,
@@ -42,10 +46,14 @@ const UNRELATED_PHRASES = [
 
 /** Approximations, corrections, and numbers that the recognizer truncated or split. */
 const UNCERTAIN_PHRASES = [
+	// "1300", "1.000", "mais de 300"
 	'[0-9]{4,}|[0-9]+[.][0-9]{2,}',
 	`(?:(?:mais|menos|acima|abaixo|perto|passou) de|menos|quase) ${NUMBER}`,
+	// "13 ou 14", "110, não, 120"
 	`${NUMBER}(?:(?: (?:ou|a|nao|alias|digo|quer dizer|melhor))+(?: e| foi| deu)? ${NUMBER})+`,
+	// "200 e pouco", "80 e", "oito meia" (86, digit by digit)
 	`${NUMBER} (?:e poucos?|e tantos?|e alguma coisa|e$|meia|virgula|ponto)(?: ${NUMBER})?`,
+	// "1 30", "100 e 20", "80 e 5"
 	`(?:[12]|1[0-9]|[1-9]00|[?])(?:(?: e)? ${NUMBER})+(?! ${PULSE_SUFFIX})`,
 	`${NUMBER}(?:(?: e)? [0-9?])+`,
 ].map(createPhrasePattern);
