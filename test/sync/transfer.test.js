@@ -56,16 +56,18 @@ async function writeServerReadings(ids, syncedAt) {
 }
 
 describe('upload', () => {
-	test('an edit while the row is uploading reaches the server', async () => {
+	test('an edit while the row is uploading stays pending until it reaches the server', async () => {
 		const { id } = await phone.measurements.createMeasurement(READING);
 		const upload = withholdResponse(phone, isReadingUpload);
-		phone.sync.syncNow();
+		const run = phone.sync.syncNow();
 		const { releaseResponse } = await upload;
 
 		await phone.measurements.updateMeasurement(id, { ...READING, systolic: 155 });
 		releaseResponse();
-		await syncPhones(phone);
+		await run;
+		expect(await findRow(phone, 'measurements', id)).toMatchObject({ isPendingSync: true });
 
+		await syncPhones(phone);
 		expect(await fetchServerRecords(phone, 'measurements')).toMatchObject([{ systolic: 155 }]);
 	});
 
