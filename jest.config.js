@@ -12,7 +12,7 @@ function createPlatformProject(platform) {
 		preset: `jest-expo/${platform}`,
 		testMatch: ['**/*.test.jsx', '<rootDir>/device/**/*.test.js'],
 		resolver: '<rootDir>/test/setup/resolver.js',
-		setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
+		setupFilesAfterEnv: ['<rootDir>/test/setup/fetch.js', '<rootDir>/test/setup/nativeModules.js'],
 		// `renderRouter` renders under fake timers. `StatusBar` later passes its fake handle to the real
 		// `clearImmediate`, which corrupts Node's queue and stalls every following test.
 		// A fake interval would never fire, which would freeze `useNow` on the first screen.
