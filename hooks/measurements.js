@@ -23,8 +23,6 @@ export function useMeasurement(id) {
 		queryKey: ['measurements', 'byId', id],
 		resources,
 		read: (db) => getMeasurement(db, id),
-		// A form reads its values once, so it must not start from a cached row.
-		gcTime: 0,
 	});
 }
 

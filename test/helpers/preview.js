@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { FONT_SIZES } from '@/constants/fontSizes';
 import { PREVIEW_URL } from '@/dev/urls';
 
@@ -33,18 +31,6 @@ export async function openPreview(
 	await page.goto(PREVIEW_URL, { timeout: 600_000 });
 	await page.getByRole('button').first().waitFor();
 	return page;
-}
-
-/** Creates and onboards a new account in `page`, without the screens. Returns its credentials. */
-export async function signUpInPreview(page) {
-	const credentials = { email: `${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };
-	await page.evaluate(async (account) => {
-		const { session } = window.dozelo.services;
-		await session.signUp(account);
-		await session.completeOnboarding({ displayName: 'Maria', birthYear: 1954 });
-	}, credentials);
-	await page.getByRole('button', { name: 'Perfil' }).waitFor();
-	return credentials;
 }
 
 /** Navigates `page` to `route` without a reload. */
