@@ -85,6 +85,7 @@ CREATE TABLE `medications` (
 	`status` text NOT NULL,
 	`notes` text,
 	`scheduleEffectiveAt` integer NOT NULL,
+	`scheduleStart` text,
 	`scheduleUpdatedAt` integer NOT NULL,
 	`isAsNeeded` integer DEFAULT false NOT NULL,
 	`intervalDays` integer,
