@@ -22,7 +22,7 @@ const BADGES = {
 	glucoseVeryHigh: ['Glicemia muito alta', 'danger'],
 	taken: ['Tomada', 'success'],
 	skipped: ['Pulada', 'warning'],
-	missed: ['Perdida', 'danger'],
+	missed: ['Esquecida', 'danger'],
 	pending: ['Pendente', 'muted'],
 	unknown: ['Sem informação', 'muted'],
 	active: ['Em uso', 'success'],

@@ -31,7 +31,7 @@ function createFigure(label, value, caption) {
 function createFigures({ adherence, bloodPressure, glucose }) {
 	const doseCounts =
 		adherence &&
-		`Tomadas: ${adherence.takenCount} · puladas: ${adherence.skippedCount} · perdidas: ${adherence.missedCount}`;
+		`Tomadas: ${adherence.takenCount} · puladas: ${adherence.skippedCount} · esquecidas: ${adherence.missedCount}`;
 	const meanPressure =
 		bloodPressure && `${bloodPressure.systolic.mean}/${bloodPressure.diastolic.mean}`;
 	return createElement(
