@@ -46,7 +46,7 @@ describe('a new medication', () => {
 		await pressButton('Salvar');
 
 		expect(
-			await screen.findByText('½ comprimido às 08:00 e 20:00, só segunda e sexta.'),
+			await screen.findByText('Alendronato: ½ comprimido às 08:00 e 20:00, só segunda e sexta.'),
 		).toBeOnTheScreen();
 	});
 
