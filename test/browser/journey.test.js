@@ -117,7 +117,8 @@ test("a pharmacy sees a new patient's dose and reading, until the patient unlink
 	const pharmacyPage = await redeemCode(await generateCode(page));
 	const patientPanel = pharmacyPage.getByRole('region', { name: 'Dados do paciente' });
 	await patientPanel.getByText('150/95').first().waitFor();
-	expect(await patientPanel.innerText()).toMatch(/08:00\s+Losartana 50 mg.*\s+Tomada/);
+	await patientPanel.getByText('Carregando').first().waitFor({ state: 'detached' });
+	expect(await patientPanel.innerText()).toMatch(/08:00\s+Losartana · 50 mg.*\s+Tomada/);
 
 	await clickButton(page, 'Desconectar da farmácia');
 	await clickButton(page, 'Desconectar');
