@@ -9,6 +9,7 @@ import {
 } from '@/db/doses';
 import { requireMedication } from '@/db/medications';
 import { insertRecord, updateRecord } from '@/db/records';
+import { addReplacedSchedule } from '@/db/replacedSchedules';
 import { medications } from '@/db/tables';
 import { getMissedCutoff } from '@/lib/adherence';
 import { recalculateCourseBounds } from '@/lib/course';
@@ -59,6 +60,7 @@ async function getCourseState(db, medication, now) {
 async function prepareScheduleChange(db, medication, changes, now) {
 	const scheduleUpdatedAt = getNextTimestamp(medication.scheduleUpdatedAt, now);
 	const changedMedication = { ...medication, ...changes, scheduleUpdatedAt };
+	await addReplacedSchedule(db, medication);
 
 	const previous = await getCourseState(db, medication, now);
 	if (changes.status === 'paused') await cancelPausedDoses(db, changedMedication, now);

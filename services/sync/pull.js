@@ -1,8 +1,11 @@
-import { discardGeneratedDoses, rewindReconciliation } from '@/db/doses';
 import { mergePulledRecords } from '@/db/syncPull';
 import { getPullCursor, getSyncState, setPullCursor, updateSyncState } from '@/db/syncState';
-import { isScheduleReplaced } from '@/lib/merge';
 import { advanceCursor, getStartCursor } from '@/lib/pullCursor';
+import {
+	applyLosingSchedules,
+	applyWinningSchedules,
+	checkPulledDoses,
+} from '@/services/sync/staleDoses';
 
 export const PAGE_SIZE = 500;
 
@@ -53,29 +56,15 @@ async function pullResource({ server, database, clock, refreshState }, resource,
 async function savePage(db, resource, records) {
 	const changes = await mergePulledRecords(db, resource, records);
 	const { restore } = await getSyncState(db);
-	if (resource === 'medications') await invalidateOldSchedules(db, changes);
+	if (resource === 'medications') {
+		await applyWinningSchedules(db, changes);
+		await applyLosingSchedules(db, records);
+	}
 	// A restore is excluded because its missed doses reach back to the start of the history.
-	if (resource === 'doseEvents' && !restore) await invalidatePendingDoses(db, changes);
+	if (resource === 'doseEvents' && !restore) await checkPulledDoses(db, changes);
 	if (restore) {
 		const recordCount = restore.recordCount + changes.length;
 		await updateSyncState(db, { restore: { ...restore, recordCount } });
 	}
 	return changes;
-}
-
-/** Keeps the doses that this phone generated from a replaced schedule from becoming missed. */
-async function invalidateOldSchedules(db, changes) {
-	for (const { previous, current } of changes) {
-		if (previous && !isScheduleReplaced(previous, current)) continue;
-		await discardGeneratedDoses(db, current.id);
-		await rewindReconciliation(db, current.scheduleEffectiveAt);
-	}
-}
-
-/** Has the next reconciliation check the doses that another phone generated, perhaps while stale. */
-async function invalidatePendingDoses(db, changes) {
-	const instants = changes
-		.filter(({ current }) => current.status === 'pending')
-		.map(({ current }) => current.scheduledAt);
-	if (instants.length > 0) await rewindReconciliation(db, Math.min(...instants));
 }

@@ -125,6 +125,37 @@ describe('a schedule that phone A changed', () => {
 		await expectMissedCount(phoneA, 0);
 	});
 
+	test('cancels the doses that phone B uploaded during a pause that began and ended offline', async () => {
+		await phoneA.medications.pauseMedication(medicationId);
+		clock.advanceTime(21 * DAY_MS);
+		await phoneA.medications.resumeMedication(medicationId);
+		await syncPhones(phoneB, phoneA, phoneB);
+
+		await expectMissedCount(phoneB, 0);
+	});
+
+	test('counts one dose a day between two offline changes of its time', async () => {
+		await phoneA.medications.updateMedication(medicationId, { times: ['12:00'] });
+		clock.advanceTime(21 * DAY_MS);
+		await phoneA.medications.updateMedication(medicationId, { times: ['13:00'] });
+		await syncPhones(phoneB, phoneA, phoneB);
+
+		await expectMissedCount(phoneB, 21);
+	});
+
+	test.each(['A', 'B'])(
+		"has no missed doses in a pause that phone B's later change ends, when phone %s syncs first",
+		async (firstPhoneName) => {
+			await phoneA.medications.pauseMedication(medicationId);
+			clock.advanceTime(21 * DAY_MS);
+			await phoneB.medications.updateMedication(medicationId, { times: ['12:00'] });
+			if (firstPhoneName === 'A') await syncPhones(phoneA);
+			await syncPhones(phoneB, phoneA, phoneB);
+
+			await expectMissedCount(phoneB, 0);
+		},
+	);
+
 	test('keeps the doses that were missed before one that stale phone B recorded', async () => {
 		await phoneA.medications.updateMedication(medicationId, { times: ['08:00'] });
 		await syncPhones(phoneA);
