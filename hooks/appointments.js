@@ -56,5 +56,5 @@ export function useSetAppointmentStatus() {
 
 export function useDeleteAppointment() {
 	const { appointments } = useServices();
-	return useMutation({ mutationFn: appointments.deleteAppointment });
+	return useMutation({ mutationFn: appointments.softDeleteAppointment });
 }

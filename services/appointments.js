@@ -10,7 +10,7 @@ export function createAppointmentService({ database, clock, generateId, events }
 
 	return {
 		/** Stores `values` as a scheduled appointment and returns its row. */
-		createAppointment: (values) =>
+		scheduleAppointment: (values) =>
 			writeAppointment((db, now) =>
 				insertRecord(db, appointments, { status: 'scheduled', ...values, id: generateId() }, now),
 			),
@@ -24,7 +24,7 @@ export function createAppointmentService({ database, clock, generateId, events }
 				updateRecord(db, appointments, id, { ...changes, deletedAt: null }, now),
 			),
 
-		deleteAppointment: (id) =>
+		softDeleteAppointment: (id) =>
 			writeAppointment((db, now) => deleteRecord(db, appointments, id, now)),
 	};
 }

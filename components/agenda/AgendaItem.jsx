@@ -20,7 +20,7 @@ export default function AgendaItem({ appointment, now }) {
 	const router = useRouter();
 	const requestConfirmation = useConfirmation();
 	const { mutate: setStatus } = useSetAppointmentStatus();
-	const { mutate: deleteAppointment } = useDeleteAppointment();
+	const { mutate: softDeleteAppointment } = useDeleteAppointment();
 	const { id, type, title, status, reminderOffsetMin, isPendingSync } = appointment;
 	const isScheduled = status === 'scheduled';
 
@@ -33,7 +33,7 @@ export default function AgendaItem({ appointment, now }) {
 			confirmLabel: t('common.delete'),
 			isDestructive: true,
 		});
-		if (isConfirmed) deleteAppointment(id);
+		if (isConfirmed) softDeleteAppointment(id);
 	}
 
 	const statusActions = (isScheduled ? ['done', 'cancelled'] : ['scheduled']).map((nextStatus) => ({

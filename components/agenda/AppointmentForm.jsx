@@ -46,7 +46,7 @@ export default function AppointmentForm({ appointment }) {
 	}
 
 	function saveAppointment(values, now) {
-		if (!appointment) return appointments.createAppointment(values);
+		if (!appointment) return appointments.scheduleAppointment(values);
 		// A done or cancelled appointment that moves to a future time needs its reminder again.
 		const isRescheduled =
 			values.startsAt !== appointment.startsAt && values.startsAt > now.getTime();

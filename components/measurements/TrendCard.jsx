@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import ChartLegend from '@/components/charts/ChartLegend';
+import ClassLegend from '@/components/charts/ClassLegend';
 import MeasurementChart from '@/components/charts/MeasurementChart';
 import MeasurementDetails from '@/components/measurements/MeasurementDetails';
 import Card from '@/components/ui/Card';
@@ -32,7 +32,7 @@ export default function TrendCard({ kind, period, measurements, now }) {
 					renderSelection={renderSelection}
 				/>
 			))}
-			<ChartLegend kind={kind} />
+			<ClassLegend kind={kind} />
 			<Text aria-hidden variant="caption" tone="muted">
 				{t('measurements.trend.tapHint')}
 			</Text>

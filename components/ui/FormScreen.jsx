@@ -25,7 +25,7 @@ function findErrorMessage(errors) {
  *
  * @param {Function} props.onSubmit - Saves the parsed values. Resolving `false` keeps the form open.
  * @param {Function} [props.onSaved] - Receives the result of `onSubmit`. Defaults to closing.
- * @param {Function} [props.getErrorMessage] - Maps an error thrown by `onSubmit` to its text.
+ * @param {Function} [props.describeError] - Maps an error thrown by `onSubmit` to its text.
  */
 export default function FormScreen({
 	title,
@@ -33,7 +33,7 @@ export default function FormScreen({
 	onSubmit,
 	onSaved,
 	submitLabel,
-	getErrorMessage,
+	describeError,
 	children,
 }) {
 	const { t } = useTranslation();
@@ -64,7 +64,7 @@ export default function FormScreen({
 	});
 
 	function getFooterMessage() {
-		if (submitError) return getErrorMessage?.(submitError) ?? t('common.saveError');
+		if (submitError) return describeError?.(submitError) ?? t('common.saveError');
 		// The invalid field can be scrolled out of view, so the footer repeats its message.
 		const message = findErrorMessage(errors);
 		return message && t('common.validation.summary', { message });

@@ -42,7 +42,7 @@ const SAMPLE_APPOINTMENTS = [
 async function insertAppointments(appointments, now) {
 	for (const { dayOffset, time, status, ...values } of SAMPLE_APPOINTMENTS) {
 		const startsAt = parseLocalDateTime(toDateString(addDays(now, dayOffset)), time, now).getTime();
-		const { id } = await appointments.createAppointment({
+		const { id } = await appointments.scheduleAppointment({
 			...values,
 			startsAt,
 			reminderOffsetMin: 1440,

@@ -23,7 +23,7 @@ beforeEach(() => {
 });
 
 const createExam = (title, dayOffset) =>
-	service.createAppointment({
+	service.scheduleAppointment({
 		type: 'exam',
 		title,
 		startsAt: clock.getNow().getTime() + dayOffset * DAY_MS,
@@ -58,7 +58,7 @@ test.each([-1, 1])(
 	'a deleted appointment %i day from now is in neither list',
 	async (dayOffset) => {
 		const { id } = await createExam('A', dayOffset);
-		await service.deleteAppointment(id);
+		await service.softDeleteAppointment(id);
 
 		expect(await listTitles(listUpcomingAppointments)).toEqual([]);
 		expect(await listTitles(listPastAppointments)).toEqual([]);
@@ -67,7 +67,7 @@ test.each([-1, 1])(
 
 test('an edit that follows a deletion restores the appointment', async () => {
 	const { id } = await createExam('A', 1);
-	await service.deleteAppointment(id);
+	await service.softDeleteAppointment(id);
 	await service.updateAppointment(id, { title: 'B' });
 
 	expect(await listTitles(listUpcomingAppointments)).toEqual(['B']);

@@ -138,7 +138,7 @@ describe('CSV', () => {
 	});
 
 	test('an appointment has its type and status in Portuguese', async () => {
-		await services.appointments.createAppointment({
+		await services.appointments.scheduleAppointment({
 			type: 'exam',
 			title: 'Hemograma',
 			startsAt: clock.getNow().getTime(),
@@ -161,7 +161,7 @@ describe('CSV', () => {
 				notes: text,
 			});
 			await services.measurements.createMeasurement({ ...BLOOD_PRESSURE, notes: text });
-			await services.appointments.createAppointment({
+			await services.appointments.scheduleAppointment({
 				type: 'exam',
 				startsAt: 1,
 				title: text,

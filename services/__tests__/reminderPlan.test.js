@@ -104,7 +104,7 @@ describe('follow-ups', () => {
 
 describe('appointment reminders', () => {
 	test('one fires at the offset, names the day from there and opens the agenda', async () => {
-		await phone.appointments.createAppointment(APPOINTMENT);
+		await phone.appointments.scheduleAppointment(APPOINTMENT);
 
 		expect(await phone.planNotifications()).toMatchObject([
 			{
@@ -119,7 +119,7 @@ describe('appointment reminders', () => {
 	test.each([{ status: 'cancelled' }, { status: 'done' }, { reminderOffsetMin: null }])(
 		'%j cancels it',
 		async (changes) => {
-			const { id } = await phone.appointments.createAppointment(APPOINTMENT);
+			const { id } = await phone.appointments.scheduleAppointment(APPOINTMENT);
 			await phone.planNotifications();
 			await phone.appointments.updateAppointment(id, changes);
 
@@ -131,7 +131,7 @@ describe('appointment reminders', () => {
 describe('settings', () => {
 	beforeEach(async () => {
 		await phone.addMedication({ stockAmount: 30 });
-		await phone.appointments.createAppointment(APPOINTMENT);
+		await phone.appointments.scheduleAppointment(APPOINTMENT);
 		await phone.planNotifications();
 	});
 

@@ -26,7 +26,7 @@ const CARDIOLOGIST = {
 
 function renderAgenda(appointments = [], route = '/agenda') {
 	const seed = ({ services }) =>
-		Promise.all(appointments.map(services.appointments.createAppointment));
+		Promise.all(appointments.map(services.appointments.scheduleAppointment));
 	return renderApp({ route, now: NOW, seed });
 }
 

@@ -22,7 +22,7 @@ let takenDoseId;
 beforeEach(async () => {
 	oldPhone = await createFirstPhone();
 	const { id } = await oldPhone.medications.createMedication(LOSARTAN);
-	await oldPhone.appointments.createAppointment(APPOINTMENT);
+	await oldPhone.appointments.scheduleAppointment(APPOINTMENT);
 	await insertReadings(oldPhone, 3);
 	oldPhone.clock.setTime('2027-03-31 08:00');
 	await oldPhone.doses.reconcileDoses();

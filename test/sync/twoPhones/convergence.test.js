@@ -116,7 +116,7 @@ async function listRemainingAmounts({ database, clock }) {
 async function checkSequence({ clockOffsetMs, initialValue, steps }) {
 	const simulation = await createSimulation(clockOffsetMs);
 	const { phones, saves } = simulation;
-	for (const writeName of ['createMedication', 'createReading', 'createAppointment']) {
+	for (const writeName of ['createMedication', 'createReading', 'scheduleAppointment']) {
 		await simulation.write({ phoneIndex: 0, writeName, value: initialValue });
 	}
 	await syncPhones(...phones);

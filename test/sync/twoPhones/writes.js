@@ -47,15 +47,15 @@ export const WRITES = {
 		measurements.deleteMeasurement(id),
 	),
 
-	async createAppointment({ appointments }, { value }) {
-		const { id } = await appointments.createAppointment({ ...APPOINTMENT, notes: `${value}` });
+	async scheduleAppointment({ appointments }, { value }) {
+		const { id } = await appointments.scheduleAppointment({ ...APPOINTMENT, notes: `${value}` });
 		return ['appointments', id];
 	},
 	updateAppointment: defineEdit('appointments', ({ appointments }, { id }, value) =>
 		appointments.updateAppointment(id, { notes: `${value}` }),
 	),
-	deleteAppointment: defineEdit('appointments', ({ appointments }, { id }) =>
-		appointments.deleteAppointment(id),
+	softDeleteAppointment: defineEdit('appointments', ({ appointments }, { id }) =>
+		appointments.softDeleteAppointment(id),
 	),
 
 	async createMedication({ medications, clock }, { value }) {

@@ -6,7 +6,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { getBandFill, listChartClasses } from '@/lib/chart/series';
 
 /** Names the color of each class band. It means nothing without sight, so screen readers skip it. */
-export default function ChartLegend({ kind }) {
+export default function ClassLegend({ kind }) {
 	const { t } = useTranslation();
 	const palette = usePalette();
 
