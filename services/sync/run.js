@@ -1,6 +1,5 @@
 import { deleteAllRows, getAccount } from '@/db/account';
 import { getSyncState, updateSyncState } from '@/db/syncState';
-import { assertOnline } from '@/lib/errors';
 import { pullChanges } from '@/services/sync/pull';
 import { pushChanges, pushHeartbeatIfDue } from '@/services/sync/push';
 import { restoreRecentRecords } from '@/services/sync/restore';
@@ -15,14 +14,13 @@ import { bindServer } from '@/services/sync/server';
  * @param {() => Promise<void>} options.refreshState - Called after each page and batch.
  */
 export async function runSync(dependencies, { signal, refreshState }) {
-	const { api, clock, database, doses, events, network } = dependencies;
+	const { clock, database, doses, events } = dependencies;
 	const account = await database.read(getAccount);
 	if (!account) return;
-	assertOnline(network);
 
 	const run = {
 		...dependencies,
-		server: bindServer(api, account.userId, signal),
+		server: bindServer(dependencies, account.userId, signal),
 		refreshState,
 		announceChanges: (resources) => events.emit('recordsChanged', { resources, origin: 'sync' }),
 	};

@@ -307,3 +307,17 @@ describe('lastSyncAt', () => {
 		expect(await fetchServerUser(phone)).toMatchObject({ timeZone: 'America/Manaus' });
 	});
 });
+
+test('a run that loses its connection sends no further request', async () => {
+	const offlinePhone = await createFirstPhone();
+	await insertReadings(offlinePhone, 1);
+	const lastPull = withholdResponse(offlinePhone, matchRequest('pullPage', 'appointments'));
+	const run = offlinePhone.sync.syncNow();
+	const { releaseResponse } = await lastPull;
+
+	offlinePhone.network.setOnline(false);
+	releaseResponse();
+	await run;
+
+	expect(await fetchServerRecords(offlinePhone, 'measurements')).toEqual([]);
+});
