@@ -4,13 +4,14 @@ import { CONSENT_CATEGORIES, CONSENT_VERSION } from '@/constants/consent';
 import { CODE_LABEL_PATTERN, findDisplayedCode } from '@/test/helpers/connectionCode';
 import { pressButton } from '@/test/helpers/interactions';
 import { createPharmacySystem } from '@/test/helpers/pharmacySystem';
-import { renderApp } from '@/test/helpers/renderApp';
+import { renderSyncedApp } from '@/test/helpers/renderApp';
 import { generateCode, linkPharmacy } from '@/test/helpers/sharing';
+import { test } from '@/test/helpers/sharingTest';
 
 const getUserId = (app) => app.services.session.getState().userId;
 
 test('no code appears without consent', async () => {
-	const app = await renderApp({ route: '/pharmacy' });
+	const app = await renderSyncedApp({ route: '/pharmacy' });
 
 	await pressButton('Gerar código');
 	await pressButton('Não autorizo');
@@ -21,7 +22,7 @@ test('no code appears without consent', async () => {
 });
 
 test('a recorded consent yields an 8-character code that is valid for 24 hours', async () => {
-	const app = await renderApp({ route: '/pharmacy' });
+	const app = await renderSyncedApp({ route: '/pharmacy' });
 
 	await pressButton('Gerar código');
 	await pressButton('Autorizar e gerar código');
@@ -34,7 +35,7 @@ test('a recorded consent yields an 8-character code that is valid for 24 hours',
 });
 
 test('the tab shows the pharmacy and its team once the code is redeemed', async () => {
-	await renderApp({ route: '/pharmacy', seed: generateCode });
+	await renderSyncedApp({ route: '/pharmacy', seed: generateCode });
 	const pharmacySystem = await createPharmacySystem();
 
 	await pharmacySystem.redeemCode(await findDisplayedCode());
@@ -45,7 +46,7 @@ test('the tab shows the pharmacy and its team once the code is redeemed', async 
 });
 
 test('unlinking revokes the link, and the pharmacy can no longer read the readings', async () => {
-	const app = await renderApp({ route: '/pharmacy' });
+	const app = await renderSyncedApp({ route: '/pharmacy' });
 	await app.services.measurements.createMeasurement({ kind: 'bp', systolic: 150, diastolic: 95 });
 	const { linkId, listRecords } = await linkPharmacy(app);
 	expect(await listRecords(linkId, 'measurements')).toHaveLength(1);

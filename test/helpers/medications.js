@@ -13,15 +13,16 @@ import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import { renderApp } from '@/test/helpers/renderApp';
 
 /** Renders `route` at `now`, with medications (overrides of `LOSARTAN`) saved on 7 January, 07:00. */
-export function renderWithMedications({ now, route, medications = [{}] } = {}) {
+export function renderWithMedications({ now, route, medications = [{}], seed } = {}) {
 	return renderApp({
 		route,
 		now: '2027-01-07 07:00',
-		async seed({ services, clock }) {
+		async seed(app) {
 			for (const values of medications) {
-				await services.medications.createMedication({ ...LOSARTAN, ...values });
+				await app.services.medications.createMedication({ ...LOSARTAN, ...values });
 			}
-			if (now) clock.setTime(now);
+			if (now) app.clock.setTime(now);
+			await seed?.(app);
 		},
 	});
 }

@@ -17,7 +17,11 @@ async function stopApp(app) {
 	await app.api.close();
 }
 
-afterEach(() => Promise.all([...runningApps].map(stopApp)));
+export function stopAllApps() {
+	return Promise.all([...runningApps].map(stopApp));
+}
+
+afterEach(stopAllApps);
 
 /**
  * Renders the real routes for a new patient, on real SQLite and the emulators.
@@ -61,6 +65,13 @@ export async function renderApp({ route = '/', now, isSignedIn = true, seed, ...
 		jest.useRealTimers();
 	});
 	await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0));
+	return app;
+}
+
+/** Like `renderApp`, and also waits until the start-up's requests have ended. */
+export async function renderSyncedApp(options) {
+	const app = await renderApp(options);
+	await app.services.sync.syncNow();
 	return app;
 }
 

@@ -8,12 +8,13 @@ import { createFakeShortcuts } from '@/test/fakes/shortcuts';
 import { CODE_LABEL_PATTERN, findDisplayedCode } from '@/test/helpers/connectionCode';
 import { pressButton, pressControl, typeText } from '@/test/helpers/interactions';
 import { createPharmacySystem, PHARMACY_PROFILE } from '@/test/helpers/pharmacySystem';
-import { renderApp, restartApp } from '@/test/helpers/renderApp';
+import { renderSyncedApp, restartApp } from '@/test/helpers/renderApp';
 import { generateCode, linkPharmacy } from '@/test/helpers/sharing';
+import { test } from '@/test/helpers/sharingTest';
 
 const OFFLINE_MESSAGE = /É preciso ter conexão com a internet/;
 
-const renderPharmacyTab = (options) => renderApp({ route: '/pharmacy', ...options });
+const renderPharmacyTab = (options) => renderSyncedApp({ route: '/pharmacy', ...options });
 
 async function renderLinkedTab(options) {
 	const app = await renderPharmacyTab({ seed: linkPharmacy, ...options });
@@ -36,7 +37,7 @@ describe('consent', () => {
 	});
 
 	test('at least one category is required', async () => {
-		await renderApp({ route: '/forms/consent' });
+		await renderSyncedApp({ route: '/forms/consent' });
 
 		for (const label of ['Remédios', 'Doses', 'Medições', 'Agenda', 'Alergias']) {
 			await pressControl('switch', label);
@@ -47,7 +48,7 @@ describe('consent', () => {
 	});
 
 	test('offline, it asks for a connection and records nothing', async () => {
-		const { api, network, services } = await renderApp({ route: '/forms/consent' });
+		const { api, network, services } = await renderSyncedApp({ route: '/forms/consent' });
 		network.setOnline(false);
 
 		await pressButton('Autorizar e gerar código');

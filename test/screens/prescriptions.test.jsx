@@ -125,6 +125,17 @@ test('30 tablets at 2 a day last 15 days', async () => {
 	expect(await screen.findByText('Em estoque: 30 comprimidos, para 15 dias')).toBeOnTheScreen();
 });
 
+test('a low stock has a notice that calls the linked pharmacy', async () => {
+	const { dialer } = await renderWithMedications({
+		medications: [{ stockAmount: 10 }],
+		seed: linkPharmacy,
+	});
+
+	await pressButton('Ligar para a farmácia');
+
+	expect(dialer.dialedNumbers).toEqual([expect.stringContaining('3000')]);
+});
+
 describe('a stock for 5 days', () => {
 	beforeEach(async () => {
 		app = await renderWithMedications({
@@ -132,14 +143,6 @@ describe('a stock for 5 days', () => {
 			medications: [{ stockAmount: 10 }],
 		});
 		await screen.findByText('Losartana está acabando');
-	});
-
-	test('has a notice that calls the linked pharmacy', async () => {
-		await linkPharmacy(app);
-
-		await pressButton('Ligar para a farmácia');
-
-		expect(app.dialer.dialedNumbers).toEqual([expect.stringContaining('3000')]);
 	});
 
 	test('is restored when a dose is undone', async () => {

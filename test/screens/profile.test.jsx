@@ -4,8 +4,9 @@ import { getSharing, NO_SHARING } from '@/db/pharmacy';
 import { getUser } from '@/db/users';
 import { fetchIdToken } from '@/test/helpers/emulatorRequests';
 import { pressButton, typeText } from '@/test/helpers/interactions';
-import { renderApp } from '@/test/helpers/renderApp';
+import { renderSyncedApp } from '@/test/helpers/renderApp';
 import { linkPharmacy } from '@/test/helpers/sharing';
+import { test } from '@/test/helpers/sharingTest';
 
 const OFFLINE_MESSAGE = /É preciso ter conexão com a internet/;
 const BLOOD_PRESSURE = { kind: 'bp', systolic: 150, diastolic: 95 };
@@ -14,8 +15,7 @@ const findWelcome = () => screen.findByRole('button', { name: 'Criar conta' });
 
 /** Waits for the first sync, which would otherwise upload a record that is saved offline. */
 async function renderProfile() {
-	const app = await renderApp({ route: '/profile' });
-	await app.services.sync.syncNow();
+	const app = await renderSyncedApp({ route: '/profile' });
 	await screen.findByText('Tudo guardado na nuvem');
 	return app;
 }
