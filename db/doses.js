@@ -1,6 +1,5 @@
 import { and, asc, desc, eq, gte, inArray, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 
-import { DAY_MS } from '@/constants/time';
 import { getLocalValue, setLocalValue } from '@/db/localValues';
 import { getInsertSyncValues, getUpdateSyncValues } from '@/db/records';
 import { doseEvents } from '@/db/tables';
@@ -44,28 +43,28 @@ export function findDoses(db, ids) {
 	return db.select().from(doseEvents).where(inArray(doseEvents.id, ids));
 }
 
-/** Returns the taken dose of a medication with the latest `scheduledAt`, or `null`. */
+/** Returns the taken dose of a medication with the latest `actedAt`, or `null`. */
 export async function getLastTakenDose(db, medicationId) {
 	const [dose] = await db
 		.select()
 		.from(doseEvents)
 		.where(and(isNotDeleted, isTaken, matchMedication(medicationId)))
-		.orderBy(desc(doseEvents.scheduledAt))
+		.orderBy(desc(doseEvents.actedAt))
 		.limit(1);
 	return dose ?? null;
 }
 
 /** Returns a page of the doses that were taken from the counted stock of `medication`. */
 export function listDosesTakenFromStock(db, medication, { limit, offset }) {
-	return selectDoses(
-		db,
-		isTaken,
-		matchMedication(medication.id),
-		// This bound selects an index range. It allows for a dose that is taken up to a day late.
-		gte(doseEvents.scheduledAt, medication.stockCountedAt - DAY_MS),
+	const isFromStock = and(
 		gte(doseEvents.actedAt, medication.stockCountedAt),
 		eq(doseEvents.doseUnit, medication.doseUnit),
-	)
+	);
+	return db
+		.select()
+		.from(doseEvents)
+		.where(and(isNotDeleted, isTaken, matchMedication(medication.id), isFromStock))
+		.orderBy(asc(doseEvents.actedAt))
 		.limit(limit)
 		.offset(offset);
 }

@@ -13,6 +13,11 @@ export function calculateRemainingAmount(amount, takenDoses) {
 	return Math.max(0, subtractAmount(amount, takenAmount));
 }
 
+/** Returns whether the edit `values` changes the unit in which the stock was counted. */
+export function hasStockUnitChanged(medication, { doseUnit = medication.doseUnit }) {
+	return medication.stockAmount !== null && doseUnit !== medication.doseUnit;
+}
+
 function findRunOutAt(medication, remainingAmount, storedDoses, now) {
 	let requiredAmount = 0;
 	for (const dose of iteratePendingDoses(medication, storedDoses, now.getTime(), now)) {

@@ -78,6 +78,8 @@ export function createDoseService({ database, clock, generateId, events }) {
 				return {
 					status,
 					actedAt: resolveActedAt(actedAt, now),
+					// An as-needed dose has no planned time, so the history lists it when it was taken.
+					scheduledAt: dose.isAsNeeded ? actedAt : dose.scheduledAt,
 					recordedAt: getNextTimestamp(dose.recordedAt, now),
 					snoozedUntil: null,
 					deletedAt: null,

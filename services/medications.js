@@ -20,6 +20,7 @@ import {
 	hasScheduleChanged,
 	TIME_ZONE_MARGIN_MS,
 } from '@/lib/schedule';
+import { hasStockUnitChanged } from '@/lib/stock';
 import { reconcileStoredDoses } from '@/services/reconciliation';
 
 /** Drops the `undefined` entries of `values` and sorts its `times`. */
@@ -121,11 +122,15 @@ export function createMedicationService({ database, clock, generateId, events })
 
 		/**
 		 * Applies `formValues`, which may be partial, and returns the row. A schedule change starts now
-		 * or, with `startsTomorrow`, at midnight. Only a different `stockAmount` is a new count.
+		 * or, with `startsTomorrow`, at midnight. Only a different `stockAmount` is a new count, and a
+		 * different `doseUnit` discards the old one.
 		 */
 		updateMedication: (id, formValues, { startsTomorrow = false } = {}) =>
 			editMedication(id, (db, medication, now) => {
-				const { stockAmount = medication.stockAmount, ...values } = normalizeValues(formValues);
+				const keptAmount = hasStockUnitChanged(medication, formValues)
+					? null
+					: medication.stockAmount;
+				const { stockAmount = keptAmount, ...values } = normalizeValues(formValues);
 				const changes =
 					stockAmount === medication.stockAmount
 						? values

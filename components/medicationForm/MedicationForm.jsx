@@ -15,6 +15,7 @@ import { getEmptyFormValues, toFormValues } from '@/lib/medicationForm';
 import { hasScheduleChanged } from '@/lib/schedule';
 import { previewScheduleChange } from '@/lib/scheduleChange';
 import { describeSchedule } from '@/lib/scheduleDescription';
+import { hasStockUnitChanged } from '@/lib/stock';
 import { createMedicationSchema } from '@/schemas/medication';
 
 /** Creates a medication, or edits the one in `edited` (the data of `useEditedMedication`). */
@@ -28,9 +29,13 @@ export default function MedicationForm({ edited, now }) {
 	});
 
 	function confirmSchedule(values) {
+		const summary = `${formatMedicationName(values.name, values.strength)}: ${describeSchedule(values, now)}`;
+		const isStockDiscarded = edited && hasStockUnitChanged(edited.medication, values);
 		return requestConfirmation({
 			title: t('medications.form.review.title'),
-			message: `${formatMedicationName(values.name, values.strength)}: ${describeSchedule(values, now)}`,
+			message: isStockDiscarded
+				? t('medications.form.review.stockDiscarded', { summary })
+				: summary,
 			confirmLabel: t('medications.form.review.confirm'),
 			cancelLabel: t('medications.form.review.cancel'),
 		});

@@ -42,6 +42,7 @@ CREATE TABLE `doseEvents` (
 --> statement-breakpoint
 CREATE INDEX `doseEvents_scheduledAt` ON `doseEvents` (`scheduledAt`);--> statement-breakpoint
 CREATE INDEX `doseEvents_medicationId_scheduledAt` ON `doseEvents` (`medicationId`,`scheduledAt`);--> statement-breakpoint
+CREATE INDEX `doseEvents_medicationId_actedAt` ON `doseEvents` (`medicationId`,`actedAt`);--> statement-breakpoint
 CREATE INDEX `doseEvents_pendingSync` ON `doseEvents` (`id`) WHERE isPendingSync = 1;--> statement-breakpoint
 CREATE TABLE `localValues` (
 	`key` text PRIMARY KEY NOT NULL,

@@ -26,6 +26,7 @@ export const doseEvents = sqliteTable(
 	(table) => [
 		index('doseEvents_scheduledAt').on(table.scheduledAt),
 		index('doseEvents_medicationId_scheduledAt').on(table.medicationId, table.scheduledAt),
+		index('doseEvents_medicationId_actedAt').on(table.medicationId, table.actedAt),
 		definePendingSyncIndex('doseEvents', table),
 	],
 );

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/constants/time';
+import { DAY_MS, HOUR_MS } from '@/constants/time';
 import { discardGeneratedDoses, getLastTakenDose, rewindReconciliation } from '@/db/doses';
 import { updateRecord } from '@/db/records';
 import { doseEvents, medications } from '@/db/tables';
@@ -126,6 +126,16 @@ describe('snooze', () => {
 	});
 });
 
+test('the last taken dose follows the real times, not the scheduled ones', async () => {
+	phone.clock.setTime(EVENING);
+	await phone.takeDose(EVENING);
+	phone.clock.setTime('2027-01-07 23:00');
+	await phone.takeDose(MORNING);
+
+	const lastDose = await phone.database.read((db) => getLastTakenDose(db, medication.id));
+	expect(lastDose.id).toBe(dose.id);
+});
+
 describe('an as-needed dose', () => {
 	let loggedDose;
 
@@ -140,6 +150,12 @@ describe('an as-needed dose', () => {
 			status: 'taken',
 			actedAt: getInstant(),
 		});
+	});
+
+	test('moves to the day of its corrected time', async () => {
+		await phone.doses.recordDoses([loggedDose.id], 'taken', { actedAt: getInstant() - DAY_MS });
+
+		expect(await phone.listDoses('2027-01-06')).toMatchObject([{ id: loggedDose.id }]);
 	});
 
 	test('has no effect on adherence', async () => {

@@ -75,6 +75,21 @@ describe('30 tablets at 2 a day', () => {
 		expect((await getStockLevel()).remainingAmount).toBe(60);
 	});
 
+	test('decrease for a dose that was due days before a count but taken after it', async () => {
+		phone.clock.setTime('2027-01-10 12:00');
+		await phone.medications.setStock(id, 60);
+		phone.clock.setTime('2027-01-10 13:00');
+		await phone.takeDose('2027-01-07 08:00');
+
+		expect((await getStockLevel()).remainingAmount).toBe(59);
+	});
+
+	test('do not become 30 of another unit', async () => {
+		await phone.medications.updateMedication(id, { doseUnit: 'ml' });
+
+		expect(await getStockLevel()).toBeNull();
+	});
+
 	test('are not recounted by an edit that repeats the amount', async () => {
 		await takeDosesUntil('2027-01-07 21:00');
 		await phone.medications.updateMedication(id, { name: 'Aradois', stockAmount: 30 });

@@ -125,6 +125,17 @@ test('30 tablets at 2 a day last 15 days', async () => {
 	expect(await screen.findByText('Em estoque: 30 comprimidos, para 15 dias')).toBeOnTheScreen();
 });
 
+test('a change of unit says that the stock needs a new count', async () => {
+	await renderWithMedications({ route: '/medications', medications: [{ stockAmount: 30 }] });
+
+	await chooseMenuAction('Losartana', 'Editar');
+	await pressControl('radio', 'ml');
+	await pressControl('radio', 'Hoje');
+	await pressButton('Salvar');
+
+	expect(await screen.findByText(/A unidade mudou.*conte de novo/)).toBeOnTheScreen();
+});
+
 test('a low stock has a notice that calls the linked pharmacy', async () => {
 	const { dialer } = await renderWithMedications({
 		medications: [{ stockAmount: 10 }],
