@@ -1,4 +1,5 @@
 import { getLocalValue, setLocalValue } from '@/db/localValues';
+import { createCodedError } from '@/lib/errors';
 import { INITIAL_CURSOR } from '@/lib/pullCursor';
 
 const SYNC_STATE_KEY = 'syncState';
@@ -17,6 +18,13 @@ export async function getSyncState(db) {
 
 export async function updateSyncState(db, changes) {
 	await setLocalValue(db, SYNC_STATE_KEY, { ...(await getSyncState(db)), ...changes });
+}
+
+/** Throws an error with the code `restore-incomplete` while this phone lacks part of the history. */
+export async function assertRestoreComplete(db) {
+	const { restore } = await getSyncState(db);
+	if (!restore) return;
+	throw createCodedError('restore-incomplete', `The restore is in phase "${restore.phase}".`);
 }
 
 export async function getPullCursor(db, resource) {

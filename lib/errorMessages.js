@@ -3,6 +3,7 @@ import { t } from '@/locales';
 /** Keyed by a callable's `details.reason`, or else by the error's `code`. */
 const MESSAGE_KEY_BY_CAUSE = {
 	offline: 'sync.errors.offline',
+	'restore-incomplete': 'sync.errors.restoreIncomplete',
 	unauthenticated: 'auth.errors.sessionLost',
 	'functions/unauthenticated': 'auth.errors.sessionLost',
 	'account-mismatch': 'auth.errors.accountMismatch',
@@ -30,7 +31,7 @@ export function isExpectedError(error) {
 	return findMessageKey(error) !== undefined;
 }
 
-/** Returns the patient's explanation of the failed server request that threw `error`. */
-export function getRequestErrorMessage(error) {
-	return t(findMessageKey(error) ?? 'sync.errors.unknown');
+/** Returns the patient's explanation of `error`, or the text at `defaultKey` for a defect. */
+export function getErrorText(error, defaultKey = 'sync.errors.unknown') {
+	return t(findMessageKey(error) ?? defaultKey);
 }

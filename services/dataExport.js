@@ -1,5 +1,6 @@
 import { getAccount } from '@/db/account';
 import { listExportPage } from '@/db/dataExport';
+import { assertRestoreComplete } from '@/db/syncState';
 import { toDateString } from '@/lib/dates';
 import { buildExportCsv, EXPORT_RESOURCES } from '@/lib/exportCsv';
 import { buildExportJson } from '@/lib/exportJson';
@@ -12,6 +13,7 @@ const MIME_TYPE_BY_EXTENSION = { csv: 'text/csv', json: 'application/json' };
 
 export function createDataExportService({ api, database, clock, documents, network }) {
 	async function listAllRecords(resource) {
+		await database.read(assertRestoreComplete);
 		const records = [];
 		let page;
 		do {

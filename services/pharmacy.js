@@ -66,8 +66,9 @@ export function createPharmacyService({
 	}
 
 	function updateSubscription() {
-		const { status, userId, isAuthLost } = session.getState();
-		const canListen = status === 'ready' && !isAuthLost && network.isOnline();
+		const { userId, isAuthLost } = session.getState();
+		// This includes a restore, or a new phone would open with a linked account shown as unlinked.
+		const canListen = userId !== null && !isAuthLost && network.isOnline();
 		if (canListen && subscription?.userId === userId) return;
 		endSubscription();
 		if (canListen) subscribeToSharing(userId);

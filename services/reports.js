@@ -2,6 +2,7 @@ import { MEASUREMENT_KINDS } from '@/constants/records';
 import { listDosesBetween } from '@/db/doses';
 import { listMeasurementsBetween } from '@/db/measurements';
 import { listMedicationsWithTombstones } from '@/db/medications';
+import { assertRestoreComplete } from '@/db/syncState';
 import { getUser } from '@/db/users';
 import { getPeriodBounds } from '@/lib/period';
 import { buildReportHtml } from '@/lib/report';
@@ -10,6 +11,7 @@ import { createReportSchema } from '@/schemas/report';
 
 /** Reads the records of `period` that `sections` need. */
 async function readReportRecords(db, period, sections, now) {
+	await assertRestoreComplete(db);
 	const { startAt, endAt } = getPeriodBounds(period, now);
 	const hasDoses = sections.includes('medications') || sections.includes('doses');
 	const doses = hasDoses ? await listDosesBetween(db, startAt, endAt) : [];

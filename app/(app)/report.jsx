@@ -15,6 +15,7 @@ import Text from '@/components/ui/Text';
 import { useDependencies, useServices } from '@/context/DependenciesProvider';
 import { useErrorReset } from '@/hooks/useErrorReset';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { getErrorText } from '@/lib/errorMessages';
 import { getPresetPeriods } from '@/lib/period';
 import { createReportSchema } from '@/schemas/report';
 
@@ -44,7 +45,11 @@ export default function ReportRequestScreen() {
 					<>
 						{step && <ReportProgress step={step} />}
 						<ErrorText
-							message={submitError ? t('report.error') : Object.values(errors)[0]?.message}
+							message={
+								submitError
+									? getErrorText(submitError, 'report.error')
+									: Object.values(errors)[0]?.message
+							}
 						/>
 						<Button
 							label={t('report.generate')}

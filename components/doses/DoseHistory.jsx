@@ -3,6 +3,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import RestoreProgressBanner from '@/components/account/RestoreProgressBanner';
 import AdherenceCard from '@/components/doses/AdherenceCard';
 import DoseCalendar from '@/components/doses/DoseCalendar';
 import DoseStateBadge from '@/components/doses/DoseStateBadge';
@@ -54,6 +55,7 @@ export default function DoseHistory({ medication, now }) {
 				<>
 					<MedicationName name={medication.name} strength={medication.strength} variant="title" />
 					{!medication.isAsNeeded && <AdherenceCard medicationId={medication.id} now={now} />}
+					<RestoreProgressBanner />
 					<DoseCalendar
 						monthStart={monthStart}
 						weeks={buildCalendarWeeks(monthStart, pastDoses, now)}

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import RestoreProgressBanner from '@/components/account/RestoreProgressBanner';
 import CurrentAlerts from '@/components/measurements/CurrentAlerts';
 import KindControl from '@/components/measurements/KindControl';
 import MeasurementActions from '@/components/measurements/MeasurementActions';
@@ -59,6 +60,7 @@ export default function MeasurementHistory({ kind, onKindChange }) {
 				<>
 					<KindControl value={kind} onChange={onKindChange} />
 					<CurrentAlerts now={now} />
+					<RestoreProgressBanner />
 					<MeasurementActions kind={kind} />
 					{hasMeasurements && (
 						<>

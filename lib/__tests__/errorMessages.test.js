@@ -1,8 +1,8 @@
-import { getRequestErrorMessage, isExpectedError } from '@/lib/errorMessages';
+import { getErrorText, isExpectedError } from '@/lib/errorMessages';
 
 test('an unknown email and a wrong password get the same message', () => {
 	const codes = ['auth/user-not-found', 'auth/wrong-password', 'auth/invalid-credential'];
-	const messages = new Set(codes.map((code) => getRequestErrorMessage({ code })));
+	const messages = new Set(codes.map((code) => getErrorText({ code })));
 
 	expect([...messages]).toEqual([expect.stringContaining('O e-mail ou a senha não conferem')]);
 });
@@ -10,11 +10,11 @@ test('an unknown email and a wrong password get the same message', () => {
 test("a callable's refusal is explained by its reason", () => {
 	const error = { code: 'functions/resource-exhausted', details: { reason: 'rateLimited' } };
 
-	expect(getRequestErrorMessage(error)).toContain('muitos pedidos');
+	expect(getErrorText(error)).toContain('muitos pedidos');
 });
 
 test('an unexpected error gets a generic message instead of its own', () => {
-	expect(getRequestErrorMessage(new TypeError('x is undefined'))).toMatch(/^Algo deu errado/);
+	expect(getErrorText(new TypeError('x is undefined'))).toMatch(/^Algo deu errado/);
 });
 
 test.each([

@@ -3,14 +3,15 @@ import { rewindReconciliation } from '@/db/doses';
 import { mergePulledRecords } from '@/db/syncPull';
 import { updateSyncState } from '@/db/syncState';
 import { SYNCED_TABLES } from '@/db/syncTables';
+import { ADHERENCE_DAY_COUNT } from '@/lib/adherence';
 import { getPositionAt } from '@/lib/pullCursor';
 import { pullPages } from '@/services/sync/pull';
 
-const RECENT_WINDOW_MS = 7 * DAY_MS;
+const RECENT_WINDOW_MS = ADHERENCE_DAY_COUNT * DAY_MS;
 
 /**
- * Gives a new phone what Today and the reminders need, ahead of the history. Everything commits in
- * one transaction, so that no dose is generated from a medication whose doses have not arrived.
+ * Gives a new phone what Today, the reminders and adherence need, ahead of the history. It commits
+ * in one transaction, so that no dose is generated from a medication whose doses have not arrived.
  *
  * @param {object | null} user - The server's profile.
  */

@@ -238,7 +238,8 @@ describe('restore', () => {
 		expect(await findWelcome()).toBeOnTheScreen();
 	});
 
-	test('Profile shows the progress while the older history is still arriving', async () => {
+	/** Signs in on a new phone whose older history never arrives, and opens Profile. */
+	async function renderUnfinishedRestore() {
 		const { api, credentials, services } = await renderNewPhone('/sign-in');
 		const { pullPage } = api.records;
 		jest
@@ -251,8 +252,21 @@ describe('restore', () => {
 
 		await submitCredentials(credentials, 'Entrar');
 		await pressButton('Perfil');
+	}
+
+	test('Profile shows the progress while the older history is still arriving', async () => {
+		await renderUnfinishedRestore();
 
 		expect(await screen.findByText('2 registros recebidos')).toBeOnTheScreen();
+	});
+
+	test('a report says that it needs the older history', async () => {
+		await renderUnfinishedRestore();
+
+		await pressButton(/^Relatório/);
+		await pressButton('Gerar PDF');
+
+		expect(await screen.findByText(/^Seu histórico ainda está chegando/)).toBeOnTheScreen();
 	});
 });
 

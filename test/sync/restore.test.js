@@ -1,6 +1,8 @@
 import { DAY_MS } from '@/constants/time';
+import { listDosesBetween } from '@/db/doses';
+import { getSharing } from '@/db/pharmacy';
 import { firestore } from '@/functions/src/firebase';
-import { calculateAdherence } from '@/lib/adherence';
+import { calculateAdherence, getAdherenceWindowStart } from '@/lib/adherence';
 import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import {
 	createFirstPhone,
@@ -13,8 +15,11 @@ import {
 	syncPhones,
 	withholdResponse,
 } from '@/test/helpers/phones';
+import { linkPharmacy } from '@/test/helpers/sharing';
 
 import { APPOINTMENT, getUserReference, insertReadings, matchRequest } from './fixtures';
+
+const REPORT_REQUEST = { startDate: '2027-03-01', endDate: '2027-03-31', sections: ['doses'] };
 
 let oldPhone;
 let takenDoseId;
@@ -24,9 +29,9 @@ beforeEach(async () => {
 	const { id } = await oldPhone.medications.createMedication(LOSARTAN);
 	await oldPhone.appointments.scheduleAppointment(APPOINTMENT);
 	await insertReadings(oldPhone, 3);
-	oldPhone.clock.setTime('2027-03-31 08:00');
+	oldPhone.clock.setTime('2027-04-30 08:00');
 	await oldPhone.doses.reconcileDoses();
-	takenDoseId = `${id}_20270331_0800`;
+	takenDoseId = `${id}_20270430_0800`;
 	await oldPhone.doses.recordDoses([takenDoseId], 'taken');
 	await syncPhones(oldPhone);
 	// The emulator stamps `lastSyncAt` with the real time, which differs from the fake clock's.
@@ -38,6 +43,7 @@ afterAll(() => firestore.terminate());
 /** Signs a new phone in, and stalls its restore at the first request that `isMatch` accepts. */
 async function startRestore(isMatch) {
 	const phone = await createPhone({ clock: oldPhone.clock });
+	phone.pharmacy.start();
 	const stalledRequest = withholdResponse(phone, isMatch);
 	await phone.session.signIn(oldPhone.credentials);
 	await stalledRequest;
@@ -45,6 +51,7 @@ async function startRestore(isMatch) {
 }
 
 const isRecentDosePage = ({ orderField }) => orderField === 'scheduledAt';
+const isLastRecentPage = ({ orderField }) => orderField === 'startsAt';
 const isDoseHistoryPage = (request) =>
 	request.resource === 'doseEvents' && request.orderField === 'syncedAt';
 
@@ -79,7 +86,38 @@ test("today's doses and the reminders are ready before the history", async () =>
 
 	expect(phone.session.getState().status).toBe('ready');
 	expect(await findRow(phone, 'doseEvents', takenDoseId)).toMatchObject({ status: 'taken' });
-	expect(phone.notifier.getScheduled()[0].fireAt).toBe(Date.parse('2027-03-31T20:00:00-03:00'));
+	expect(phone.notifier.getScheduled()[0].fireAt).toBe(Date.parse('2027-04-30T20:00:00-03:00'));
+});
+
+test('the 30-day adherence is complete before the history', async () => {
+	const phone = await startRestore(isDoseHistoryPage);
+
+	const now = phone.clock.getNow();
+	const doses = await phone.database.read((db) =>
+		listDosesBetween(db, getAdherenceWindowStart(now), Number.MAX_SAFE_INTEGER),
+	);
+	expect(calculateAdherence(doses, now)).toMatchObject({ takenCount: 1, missedCount: 29 * 2 });
+});
+
+test('the pharmacy link is known before the app opens', async () => {
+	const { linkId } = await linkPharmacy({ services: oldPhone, database: oldPhone.database });
+
+	const phone = await startRestore(isLastRecentPage);
+
+	expect(await phone.database.read(getSharing)).toMatchObject({
+		link: { id: linkId },
+		consent: { withdrawnAt: null },
+	});
+});
+
+test.each([
+	['report', ({ reports }) => reports.shareReport(REPORT_REQUEST)],
+	['CSV export', ({ dataExport }) => dataExport.exportCsv('doseEvents')],
+	['JSON export', ({ dataExport }) => dataExport.exportJson()],
+])('a %s is refused until the history is complete', async (_, shareDocument) => {
+	const phone = await startRestore(isDoseHistoryPage);
+
+	await expect(shareDocument(phone)).rejects.toMatchObject({ code: 'restore-incomplete' });
 });
 
 test('the history is not generated again while it downloads', async () => {
@@ -118,5 +156,5 @@ test('the days since the old phone last synced have no gap', async () => {
 		await listRecords(phone, 'doseEvents'),
 		phone.clock.getNow(),
 	);
-	expect(adherence).toMatchObject({ takenCount: 1, missedCount: 90 * 2 - 1 });
+	expect(adherence).toMatchObject({ takenCount: 1, missedCount: 120 * 2 - 1 });
 });
