@@ -22,7 +22,7 @@ export function formatTime(instant) {
 
 /** `2027-01-07` becomes `07/01/2027`. */
 export function formatDateString(dateString) {
-	return dateString.split('-').reverse().join('/');
+	return `${dateString.slice(8)}/${dateString.slice(5, 7)}/${dateString.slice(0, 4)}`;
 }
 
 /** `07/01/2027` */

@@ -2,8 +2,9 @@ import { constructFrom } from 'date-fns/constructFrom';
 
 import { getDoseStatus } from '@/lib/adherence';
 import { getMeasurementAlert } from '@/lib/classification';
+import { toDateString, toTimeString } from '@/lib/dates';
 import { formatDoseAmount, formatMedicationName } from '@/lib/doseFormat';
-import { formatDate, formatTime } from '@/lib/format';
+import { formatDateString } from '@/lib/format';
 import { formatMeasurementValue, getDisplayClass } from '@/lib/measurementFormat';
 import { renderPagedTable, renderRow } from '@/lib/report/table';
 import { t } from '@/locales';
@@ -19,7 +20,7 @@ const getLabels = (key) => t(key, { returnObjects: true });
 
 function formatTimestamp(instant, now) {
 	const date = constructFrom(now, instant);
-	return `${formatDate(date)} ${formatTime(date)}`;
+	return `${formatDateString(toDateString(date))} ${toTimeString(date)}`;
 }
 
 /** Renders one row for each of `measurements`, which are all of `kind`. */

@@ -7,11 +7,17 @@ class Markup {
 	}
 }
 
+function escapeText(text) {
+	// Most cells have nothing to escape, and `test` is faster than `replace`.
+	if (!/[&<>"']/.test(text)) return text;
+	return text.replace(/[&<>"']/g, (character) => ENTITY_BY_CHARACTER[character]);
+}
+
 function serializeValue(value) {
 	if (value instanceof Markup) return value.source;
 	if (Array.isArray(value)) return value.map(serializeValue).join('');
 	if (value === null || value === undefined || value === false) return '';
-	return String(value).replace(/[&<>"']/g, (character) => ENTITY_BY_CHARACTER[character]);
+	return escapeText(String(value));
 }
 
 /**
