@@ -266,7 +266,7 @@ describe('restore', () => {
 		await pressButton(/^Relatório/);
 		await pressButton('Gerar PDF');
 
-		expect(await screen.findByText(/^Seu histórico ainda está chegando/)).toBeOnTheScreen();
+		expect(await screen.findByText(/^Espere seu histórico chegar/)).toBeOnTheScreen();
 	});
 });
 
