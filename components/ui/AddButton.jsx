@@ -1,6 +1,6 @@
 import IconButton from '@/components/ui/IconButton';
 
-/** The round button at the bottom right. Pass it to `Screen` or `ListScreen` as `addButton`. */
+/** The round button at the bottom right. Pass it to `ListScreen` as `addButton`. */
 export default function AddButton({ label, onPress }) {
 	return (
 		<IconButton

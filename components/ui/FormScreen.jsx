@@ -25,17 +25,8 @@ function findErrorMessage(errors) {
  *
  * @param {Function} props.onSubmit - Saves the parsed values. Resolving `false` keeps the form open.
  * @param {Function} [props.onSaved] - Receives the result of `onSubmit`. Defaults to closing.
- * @param {Function} [props.describeError] - Maps an error thrown by `onSubmit` to its text.
  */
-export default function FormScreen({
-	title,
-	form,
-	onSubmit,
-	onSaved,
-	submitLabel,
-	describeError,
-	children,
-}) {
+export default function FormScreen({ title, form, onSubmit, onSaved, children }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const closeScreen = useCloseScreen();
@@ -64,7 +55,7 @@ export default function FormScreen({
 	});
 
 	function getFooterMessage() {
-		if (submitError) return describeError?.(submitError) ?? t('common.saveError');
+		if (submitError) return t('common.saveError');
 		// The invalid field can be scrolled out of view, so the footer repeats its message.
 		const message = findErrorMessage(errors);
 		return message && t('common.validation.summary', { message });
@@ -77,11 +68,7 @@ export default function FormScreen({
 				footer={
 					<>
 						<ErrorText message={getFooterMessage()} numberOfLines={submitError ? undefined : 2} />
-						<Button
-							label={submitLabel ?? t('common.save')}
-							isBusy={isSubmitting}
-							onPress={submitForm}
-						/>
+						<Button label={t('common.save')} isBusy={isSubmitting} onPress={submitForm} />
 					</>
 				}
 			>

@@ -12,9 +12,9 @@ const KEYBOARD_CLEARANCE = 48;
  * A scrolling screen. `title` sets the header of a stack screen; a tab has its title already.
  * With `hasHeader={false}`, the content starts below the status bar instead.
  */
-export default function Screen({ title, hasHeader = true, addButton, footer, children }) {
+export default function Screen({ title, hasHeader = true, footer, children }) {
 	const insets = useSafeAreaInsets();
-	const contentPadding = useContentPadding(Boolean(addButton));
+	const contentPadding = useContentPadding();
 
 	return (
 		<View className="flex-1 bg-background" style={{ paddingTop: hasHeader ? 0 : insets.top }}>
@@ -28,7 +28,6 @@ export default function Screen({ title, hasHeader = true, addButton, footer, chi
 					{children}
 				</View>
 			</KeyboardAwareScrollView>
-			{addButton}
 			{footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
 		</View>
 	);

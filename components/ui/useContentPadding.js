@@ -4,7 +4,7 @@ const SCREEN_PADDING = 16;
 const ADD_BUTTON_CLEARANCE = 80;
 
 /** Returns the padding that keeps scrolling content clear of the home bar and the add button. */
-export function useContentPadding(hasAddButton) {
+export function useContentPadding(hasAddButton = false) {
 	const insets = useSafeAreaInsets();
 	return {
 		paddingTop: SCREEN_PADDING / 2,

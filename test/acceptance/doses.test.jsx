@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { listDoses } from '@/test/helpers/doses';
 import { pressButton } from '@/test/helpers/interactions';
 import {
 	fillMedicationForm,
-	listDoses,
 	renderWithMedications,
 	saveSchedule,
 } from '@/test/helpers/medications';

@@ -1,7 +1,5 @@
 // Steps that the screen tests of medications and doses share.
 
-import { listDosesBetween } from '@/db/doses';
-import { toDateTime } from '@/lib/schedule';
 import {
 	pickDateTime,
 	pressButton,
@@ -55,12 +53,6 @@ export async function saveSchedule() {
 	await pressButton('Salvar');
 	await pressButton('Está certo');
 	await waitUntilTextIsAbsent('Salvar');
-}
-
-/** Returns every stored dose, with its local `dateTime`. */
-export async function listDoses({ database, clock }) {
-	const doses = await database.read((db) => listDosesBetween(db, 0, Number.MAX_SAFE_INTEGER));
-	return doses.map((dose) => ({ ...dose, dateTime: toDateTime(dose.scheduledAt, clock.getNow()) }));
 }
 
 /** Returns the scheduled dose reminders, once the plan is applied. */

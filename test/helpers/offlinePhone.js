@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import mitt from 'mitt';
 
-import { listDosesBetween } from '@/db/doses';
 import { toDateTime } from '@/lib/schedule';
 import { createAppointmentService } from '@/services/appointments';
 import { createDoseService } from '@/services/doses';
@@ -12,6 +11,7 @@ import { createFakeClock } from '@/test/fakes/clock';
 import { createFakeCrashReporter } from '@/test/fakes/crashReporter';
 import { createFakeLifecycle } from '@/test/fakes/lifecycle';
 import { createFakeNotifier } from '@/test/fakes/notifier';
+import { listDoses } from '@/test/helpers/doses';
 import { createTestDatabase } from '@/test/helpers/sqlite';
 
 export const LOSARTAN = {
@@ -57,13 +57,7 @@ export function createOfflinePhone(now = '2027-01-07 07:00', overrides = {}) {
 		addMedication: (values) => phone.medications.createMedication({ ...LOSARTAN, ...values }),
 		formatInstant: (instant) => toDateTime(instant, clock.getNow()),
 
-		/** Returns the stored doses whose local `dateTime` starts with `prefix`, with that field. */
-		async listDoses(prefix = '') {
-			const rows = await database.read((db) => listDosesBetween(db, 0, Number.MAX_SAFE_INTEGER));
-			return rows
-				.map((dose) => ({ ...dose, dateTime: phone.formatInstant(dose.scheduledAt) }))
-				.filter(({ dateTime }) => dateTime.startsWith(prefix));
-		},
+		listDoses: (prefix) => listDoses(dependencies, prefix),
 		findDose: async (dateTime) => (await phone.listDoses(dateTime))[0] ?? null,
 		listDoseTimes: async (dateString) =>
 			(await phone.listDoses(dateString)).map(({ dateTime }) => dateTime.split(' ')[1]),

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { setLogLevel } from 'firebase/firestore';
 
 import { findRecord } from '@/db/records';
@@ -7,6 +5,7 @@ import { getSyncedColumns, SYNCED_TABLES } from '@/db/syncTables';
 import { createServices } from '@/services';
 import { createFakeClock } from '@/test/fakes/clock';
 import { createTestDependencies } from '@/test/helpers/dependencies';
+import { createCredentials } from '@/test/helpers/emulatorRequests';
 
 export const START_TIME = '2027-03-01 07:00';
 
@@ -39,10 +38,6 @@ export async function createPhone({ credentials, ...overrides } = {}) {
 	phone.session.start();
 	await phone.session.loadSession();
 	return phone;
-}
-
-export function createCredentials() {
-	return { email: `${randomUUID()}@example.com`, password: randomUUID() };
 }
 
 /** Returns the phone of a new patient, who has completed onboarding and synced. */

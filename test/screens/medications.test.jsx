@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listMedications } from '@/db/medications';
+import { listDoses } from '@/test/helpers/doses';
 import {
 	chooseMenuAction,
 	pickDateTime,
@@ -11,7 +12,6 @@ import {
 import {
 	fillMedicationForm,
 	listDoseReminders,
-	listDoses,
 	renderWithMedications,
 	saveForm,
 	saveSchedule,

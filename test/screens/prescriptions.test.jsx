@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listMedications } from '@/db/medications';
 import { calculateAdherence } from '@/lib/adherence';
+import { listDoses } from '@/test/helpers/doses';
 import {
 	chooseMenuAction,
 	pickDateTime,
@@ -12,7 +13,6 @@ import {
 import {
 	fillMedicationForm,
 	listDoseReminders,
-	listDoses,
 	renderWithMedications,
 	saveForm,
 	saveSchedule,

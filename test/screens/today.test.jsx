@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import DoseRow from '@/components/today/DoseRow';
 import * as doseFormat from '@/lib/doseFormat';
+import { listDoses } from '@/test/helpers/doses';
 import {
 	chooseMenuAction,
 	pickDateTime,
 	pressButton,
 	pressControl,
 } from '@/test/helpers/interactions';
-import { listDoses, renderWithMedications, saveForm } from '@/test/helpers/medications';
+import { renderWithMedications, saveForm } from '@/test/helpers/medications';
 import { restartApp } from '@/test/helpers/renderApp';
 
 // The real component, with its renders recorded.

@@ -5,7 +5,7 @@ import { createAuthApi } from '@/api/auth';
 import { createClient } from '@/api/client';
 import { deleteAllRows } from '@/db/account';
 import { assertEmulatorEnvironment, PROJECT_ID } from '@/test/helpers/emulators';
-import { createCredentials } from '@/test/helpers/phones';
+import { createCredentials } from '@/test/helpers/emulatorRequests';
 import { createTestDatabase } from '@/test/helpers/sqlite';
 
 jest.mock('firebase/auth', () => {

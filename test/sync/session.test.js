@@ -3,9 +3,9 @@ import * as tables from '@/db/tables';
 import { getUser } from '@/db/users';
 import { firestore } from '@/functions/src/firebase';
 import { createCodedError } from '@/lib/errors';
+import { createCredentials } from '@/test/helpers/emulatorRequests';
 import { LOSARTAN } from '@/test/helpers/offlinePhone';
 import {
-	createCredentials,
 	createFirstPhone,
 	createPhone,
 	createSecondPhone,
