@@ -1,4 +1,6 @@
 // `npm run screenshots [-- VARIANT...]`: captures every screen from a running `npm run dev`.
+import '@/dev/screenshots/environment';
+
 import fs from 'node:fs';
 
 import { captureEmptyAccount, captureFullAccount } from '@/dev/screenshots/scenarios';
